@@ -1,0 +1,26 @@
+// A time zone behind UTC exposes code that confuses the local day with the UTC day.
+process.env.TZ = "America/New_York";
+
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/test/services/platform/"],
+      moduleNameMapper,
+    },
+    {
+      displayName: "native",
+      preset: "jest-expo",
+      resolver: "react-native-worklets/jest/resolver",
+      testMatch: ["<rootDir>/test/**/*.test.tsx", "<rootDir>/test/services/platform/**/*.test.ts"],
+      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      setupFilesAfterEnv: ["<rootDir>/test/setupNativeMocks.ts"],
+      moduleNameMapper,
+    },
+  ],
+};
