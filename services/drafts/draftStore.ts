@@ -1,0 +1,26 @@
+import { DRAFTS_KEY } from "@/services/storage/storageKeys";
+import { readValue, writeValue } from "@/services/storage/storedValue";
+import { createTaskQueue } from "@/services/taskQueue";
+import type { Draft } from "@/types/forms";
+import type { KeyValueStorage } from "@/types/storage";
+
+export interface DraftStore {
+  getDraft<Values>(key: string): Draft<Values> | undefined;
+  /** Stores `draft` under `key`, or removes the key when `draft` is undefined. Never rejects. */
+  setDraft<Values>(key: string, draft: Draft<Values> | undefined): Promise<void>;
+}
+
+export async function loadDraftStore(storage: KeyValueStorage): Promise<DraftStore> {
+  const drafts = (await readValue<Record<string, unknown>>(storage, DRAFTS_KEY)) ?? {};
+  const enqueueTask = createTaskQueue();
+
+  return {
+    getDraft: <Values>(key: string) => drafts[key] as Draft<Values> | undefined,
+    async setDraft(key, draft) {
+      if (drafts[key] === draft) return;
+      drafts[key] = draft;
+      // The editor still holds the text after a failure, and reports it when Save fails too.
+      await enqueueTask(() => writeValue(storage, DRAFTS_KEY, drafts)).catch(() => undefined);
+    },
+  };
+}

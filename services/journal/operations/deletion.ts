@@ -1,0 +1,98 @@
+import type { JournalRecord, Quote } from "@/types/records";
+import { createDeletionMarker, isRestorable } from "../deletionMarker";
+import type { Journal, JournalWriter } from "../journal";
+import type { JournalRecords } from "../JournalRecords";
+import { applyChanges, applyEdit, wrapRecords } from "../recordVersions";
+
+type ChildRecord = JournalRecord<"reflection" | "interpretation">;
+
+/** Tombstones the quotes with their reflections and interpretations, all with one `deletedAt`. */
+export function deleteQuotes(journal: Journal, ids: string[]): Promise<void> {
+  return journal.runWrite(async ({ records, now, saveRecords }) => {
+    const deletedAt = now.toISOString();
+    const reflections = ids
+      .flatMap((id) => records.getReflections(id))
+      .map((reflection) => applyChanges(reflection, { deletedAt }, now));
+    const interpretations = ids
+      .flatMap((id) => records.getInterpretations(id))
+      .map((interpretation) => ({ ...interpretation, deletedAt }));
+    const quotes = ids
+      .flatMap((id) => records.getLiveQuote(id) ?? [])
+      .map((quote) => applyChanges(quote, { deletedAt }, now));
+
+    await saveRecords([
+      ...wrapRecords("reflection", reflections),
+      ...wrapRecords("interpretation", interpretations),
+    ]);
+    await saveRecords(wrapRecords("quote", quotes));
+  });
+}
+
+export function deleteReflection(journal: Journal, id: string): Promise<void> {
+  return journal.runWrite(async ({ records, now, saveRecords }) => {
+    const reflection = records.getStored("reflection", id)?.data;
+    if (!reflection || reflection.deletedAt) return;
+    const data = applyChanges(reflection, { deletedAt: now.toISOString() }, now);
+    await saveRecords([{ type: "reflection", data }]);
+  });
+}
+
+export function restoreQuotes(journal: Journal, ids: string[]): Promise<void> {
+  return journal.runWrite(async (writer) => {
+    const tombstones = ids
+      .flatMap((id) => writer.records.getStored("quote", id)?.data ?? [])
+      .filter(isRestorable);
+    // Children first: after an interruption the quote can be restored again.
+    await restoreChildRecords(writer, tombstones);
+    const quotes = tombstones.map((quote) => applyEdit(quote, {}, writer));
+    await writer.saveRecords(wrapRecords("quote", quotes));
+  });
+}
+
+/** Restores the reflections and interpretations that were not deleted before their quote. */
+export function restoreChildRecords(writer: JournalWriter, tombstones: Quote[]): Promise<void> {
+  const deletedAtByQuoteId = new Map(tombstones.map((quote) => [quote.id, quote.deletedAt]));
+  const children = listChildTombstones(writer.records).filter(({ data }) => {
+    const quoteDeletedAt = deletedAtByQuoteId.get(data.quoteId);
+    return quoteDeletedAt && data.deletedAt && data.deletedAt >= quoteDeletedAt;
+  });
+  return writer.saveRecords(children.map((child) => restoreChildRecord(writer, child)));
+}
+
+export function restoreReflections(journal: Journal, ids: string[]): Promise<void> {
+  return journal.runWrite((writer) => {
+    const reflections = ids
+      .flatMap((id) => writer.records.getStored("reflection", id) ?? [])
+      .filter(({ data }) => isRestorable(data));
+    return writer.saveRecords(reflections.map((record) => restoreChildRecord(writer, record)));
+  });
+}
+
+/** Erases the content of deleted quotes and reflections, and of the quotes' deleted children. */
+export function eraseTombstones(
+  journal: Journal,
+  tombstones: JournalRecord<"quote" | "reflection">[],
+): Promise<void> {
+  return journal.runWrite(async ({ records, saveRecords }) => {
+    // A record may have been restored since the caller read it.
+    const targets = tombstones
+      .flatMap(({ type, data }) => records.getStored(type, data.id) ?? [])
+      .filter(({ data }) => isRestorable(data));
+    const targetIds = new Set(targets.map(({ data }) => data.id));
+    const children = listChildTombstones(records).filter(({ data }) => targetIds.has(data.quoteId));
+    await saveRecords(children.map(createDeletionMarker));
+    await saveRecords(targets.map(createDeletionMarker));
+  });
+}
+
+function listChildTombstones(records: JournalRecords): ChildRecord[] {
+  return [...records.listStored("reflection"), ...records.listStored("interpretation")].filter(
+    ({ data }) => isRestorable(data),
+  );
+}
+
+function restoreChildRecord(writer: JournalWriter, { type, data }: ChildRecord): ChildRecord {
+  if (type === "reflection") return { type, data: applyEdit(data, {}, writer) };
+  // An interpretation's tombstone wins every merge, so the restored one needs a new id.
+  return { type, data: { ...data, id: writer.generateId(), deletedAt: undefined } };
+}

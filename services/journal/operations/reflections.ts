@@ -1,0 +1,73 @@
+import type { Draft, ReflectionFields } from "@/types/forms";
+import type { Quote, Reflection } from "@/types/records";
+import { getRecordText } from "../deletionMarker";
+import type { Journal, JournalWriter } from "../journal";
+import { applyChanges, applyEdit } from "../recordVersions";
+import { formatEntryDate } from "../timestamps";
+
+export function buildReflection(
+  { now, generateId }: JournalWriter,
+  quoteId: string,
+  { body, entryDate }: ReflectionFields,
+): Reflection {
+  const timestamp = now.toISOString();
+  return {
+    id: generateId(),
+    quoteId,
+    body,
+    entryDate,
+    origin: "user",
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    editIds: [generateId()],
+  };
+}
+
+export function addReflection(
+  journal: Journal,
+  quoteId: string,
+  fields: ReflectionFields,
+): Promise<Reflection> {
+  return journal.runWrite(async (writer) => {
+    const reflection = buildReflection(writer, quoteId, fields);
+    await writer.saveRecords([{ type: "reflection", data: reflection }]);
+    return reflection;
+  });
+}
+
+/** Applies the fields that differ from `baseValues`. Restores a reflection deleted meanwhile. */
+export function updateReflection(
+  journal: Journal,
+  id: string,
+  { values, baseValues }: Draft<ReflectionFields>,
+): Promise<void> {
+  return journal.runWrite(async (writer) => {
+    const current = writer.records.getStored("reflection", id)?.data;
+    if (!current) throw new Error(`No reflection has id ${id}.`);
+
+    const { entryDate } = values.entryDate === baseValues.entryDate ? current : values;
+    const isEdit = values.body !== baseValues.body || current.deletedAt !== undefined;
+    if (isEdit) await preserveUnseenText(writer, current, [baseValues.body, values.body]);
+    const data = isEdit
+      ? applyEdit(current, { entryDate, body: values.body }, writer)
+      : applyChanges(current, { entryDate }, writer.now);
+    await writer.saveRecords([{ type: "reflection", data }]);
+  });
+}
+
+/**
+ * Saves the text of `current` as a `syncConflict` reflection unless it is among `seenTexts`.
+ * Such text arrived by sync or import while an editor was open.
+ */
+export async function preserveUnseenText(
+  writer: JournalWriter,
+  current: Quote | Reflection,
+  seenTexts: string[],
+): Promise<void> {
+  const body = getRecordText(current);
+  if (current.deletedAt || seenTexts.includes(body)) return;
+  const quoteId = "quoteId" in current ? current.quoteId : current.id;
+  const fields = { body, entryDate: formatEntryDate(writer.now) };
+  const data: Reflection = { ...buildReflection(writer, quoteId, fields), origin: "syncConflict" };
+  await writer.saveRecords([{ type: "reflection", data }]);
+}

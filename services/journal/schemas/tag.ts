@@ -1,0 +1,14 @@
+import { z } from "zod";
+import { MAX_TAG_LENGTH } from "@/constants/limits";
+import type { Tag } from "@/types/records";
+import { createRequiredTextSchema, idSchema, makeOptional, timestampSchema } from "./fields";
+
+export const tagNameSchema = createRequiredTextSchema("The tag", MAX_TAG_LENGTH);
+
+export const tagSchema = z.object({
+  id: idSchema,
+  name: tagNameSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  deletedAt: makeOptional(timestampSchema),
+}) satisfies z.ZodType<Tag>;
