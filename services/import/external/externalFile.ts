@@ -39,3 +39,6 @@ export interface ExternalFile {
   /** Entries that cannot be imported, and unusable fields of entries that are imported. */
   invalid: EntryReport[];
 }
+
+/** Work that pauses between batches, and yields its progress from 0 to 1 at each pause. */
+export type ParseTask<Result = ExternalFile> = Generator<number, Result, void>;

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { countCodePoints } from "@/services/text/codePoints";
 import { splitText } from "@/services/text/splitText";

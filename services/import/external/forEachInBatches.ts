@@ -1,0 +1,17 @@
+import type { ParseTask } from "@/services/import/external/externalFile";
+
+const BATCH_SIZE = 500;
+
+/** Calls `visitItem` for each item, while progress moves from `startProgress` to `endProgress`. */
+export function* forEachInBatches<Item>(
+  items: Item[],
+  [startProgress, endProgress]: [number, number],
+  visitItem: (item: Item, index: number) => void,
+): ParseTask<void> {
+  for (let index = 0; index < items.length; index++) {
+    if (index % BATCH_SIZE === 0) {
+      yield startProgress + ((endProgress - startProgress) * index) / items.length;
+    }
+    visitItem(items[index], index);
+  }
+}

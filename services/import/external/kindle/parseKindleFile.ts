@@ -1,0 +1,85 @@
+import type { ParseTask } from "@/services/import/external/externalFile";
+import { forEachInBatches } from "@/services/import/external/forEachInBatches";
+import { HighlightIndex } from "@/services/import/external/kindle/HighlightIndex";
+import { type Clipping, parseClipping } from "@/services/import/external/kindle/parseClipping";
+import { readRecord, splitRecords } from "@/services/import/external/kindle/records";
+import { QuoteCollector } from "@/services/import/external/QuoteCollector";
+
+/** Overlap alone proves nothing, because neighboring sentences often share a location. */
+function isSamePassage({ text: first }: Clipping, { text: second }: Clipping): boolean {
+  return first !== "" && second !== "" && (first.includes(second) || second.includes(first));
+}
+
+/** Kindle appends a record when a highlight is resized, and leaves the earlier one in the file. */
+function indexHighlight(highlight: Clipping, index: HighlightIndex): void {
+  for (const earlier of index.findOverlapping(highlight)) {
+    if (!earlier.replacement && isSamePassage(earlier, highlight)) earlier.replacement = highlight;
+  }
+  index.addHighlight(highlight);
+}
+
+/** Prefers a highlight that ends at the note, where Kindle anchors it, then the nearest record. */
+function findNoteHighlight(note: Clipping, index: HighlightIndex): Clipping | undefined {
+  const overlapping = index.findOverlapping(note);
+  const endingAtNote = overlapping.filter(({ range }) => range?.end === note.range?.end);
+  let [highlight] = (endingAtNote.length > 0 ? endingAtNote : overlapping).sort(
+    (a, b) => Math.abs(a.number - note.number) - Math.abs(b.number - note.number),
+  );
+  while (highlight?.replacement) highlight = highlight.replacement;
+  return highlight;
+}
+
+function attachNote(note: Clipping, index: HighlightIndex, collector: QuoteCollector): void {
+  const highlight = findNoteHighlight(note, index);
+  if (highlight?.text) {
+    highlight.reflectionBodies.push(note.text);
+  } else {
+    const reason = "A note whose highlighted text is not in the file.";
+    collector.reportInvalid({ ...note, reflectionBodies: [note.text] }, reason);
+  }
+}
+
+function getSkipReason(clipping: Clipping): string | undefined {
+  if (clipping.kind === "bookmark") return "A bookmark, which has no text.";
+  if (clipping.kind === "article") return "A whole clipped article, not a highlight.";
+  if (clipping.replacement) return "Highlighted again later. The latest version is kept.";
+  if (clipping.text !== "") return undefined;
+  if (clipping.isPastClippingLimit)
+    return "Kindle left out the text, because the book’s clipping limit was reached.";
+  return clipping.kind === "note" ? "An empty note." : "An empty highlight, such as a picture.";
+}
+
+function collectClipping(clipping: Clipping, collector: QuoteCollector): void {
+  const skipReason = getSkipReason(clipping);
+  if (skipReason) {
+    collector.reportSkipped(clipping, skipReason);
+  } else if (clipping.kind === "highlight") {
+    collector.addEntry(clipping);
+  } else if (clipping.kind === undefined) {
+    collector.reportInvalid(clipping, "Saved in a Kindle language that Keepline can’t read.");
+  }
+}
+
+export function* parseKindleFile(text: string): ParseTask {
+  const collector = new QuoteCollector("kindle");
+  const index = new HighlightIndex();
+  const clippings: Clipping[] = [];
+
+  yield* forEachInBatches(splitRecords(text), [0.1, 0.7], (lines, recordIndex) => {
+    const number = recordIndex + 1;
+    const record = readRecord(lines);
+    if (!record) {
+      collector.reportInvalid({ number }, "The line with its location and date is missing.");
+      return;
+    }
+    const clipping = parseClipping(record, number);
+    clippings.push(clipping);
+    if (clipping.kind === "highlight") indexHighlight(clipping, index);
+  });
+
+  // A note can precede its highlight, so notes are attached only once the index is complete.
+  const notes = clippings.filter((clipping) => clipping.kind === "note" && clipping.text !== "");
+  yield* forEachInBatches(notes, [0.7, 0.75], (note) => attachNote(note, index, collector));
+  yield* forEachInBatches(clippings, [0.75, 1], (clipping) => collectClipping(clipping, collector));
+  return collector.file;
+}

@@ -1,0 +1,55 @@
+import { getWordPattern } from "@/services/import/external/locales";
+
+const KINDS = ["highlight", "note", "bookmark", "article"] as const;
+const KIND_PATTERNS = KINDS.map((kind) => ({ kind, pattern: new RegExp(getWordPattern(kind)) }));
+
+const RANGE_SEPARATOR = `\\s?(?:[-–—]|${getWordPattern("rangeSeparator")})\\s?`;
+const PAGE_RANGE = `\\b(\\d+|[ivxlcdm]+)(?:${RANGE_SEPARATOR}(\\d+|[ivxlcdm]+))?\\b`;
+const PREFIXED_PAGE_PATTERN = new RegExp(`${getWordPattern("pagePrefix")}\\s${PAGE_RANGE}`);
+const SUFFIXED_PAGE_PATTERN = new RegExp(`${PAGE_RANGE}\\s?${getWordPattern("pageSuffix")}`);
+const LOCATION_PATTERN = new RegExp(
+  `${getWordPattern("location")}[\\s#:]*(\\d+)(?:${RANGE_SEPARATOR}(\\d+))?`,
+);
+
+/** Both ends are inclusive. */
+interface Range {
+  start: number;
+  end: number;
+}
+
+export interface Metadata {
+  /** Undefined in a language that `LOCALES` lacks. */
+  kind?: (typeof KINDS)[number];
+  /** In locations or, where the document has none, in pages. */
+  range?: Range;
+  sourceLocation?: string;
+  dateText: string;
+}
+
+function parseRange(startText: string, endText = startText): Range | undefined {
+  // Old devices omit the leading digits that both ends share: "1134-37".
+  const sharedDigits = startText.slice(0, Math.max(0, startText.length - endText.length));
+  const start = Number(startText);
+  const end = Number(sharedDigits + endText);
+  return Number.isNaN(start + end) ? undefined : { start, end: Math.max(start, end) };
+}
+
+function formatRange(start: string | number, end = start): string {
+  return start === end ? `${start}` : `${start}-${end}`;
+}
+
+/** Reads a line such as "- Your Highlight on page 7 | Location 96-98 | Added on …". */
+export function parseMetadataLine(line: string): Metadata {
+  const dateStart = line.lastIndexOf("|") + 1;
+  const description = line.slice(0, dateStart).toLowerCase();
+  const page = PREFIXED_PAGE_PATTERN.exec(description) ?? SUFFIXED_PAGE_PATTERN.exec(description);
+  const position = LOCATION_PATTERN.exec(description) ?? page;
+  const range = position ? parseRange(position[1], position[2]) : undefined;
+  const location = range && `loc. ${formatRange(range.start, range.end)}`;
+  return {
+    kind: KIND_PATTERNS.find(({ pattern }) => pattern.test(description))?.kind,
+    range,
+    sourceLocation: page ? `p. ${formatRange(page[1], page[2])}` : location,
+    dateText: line.slice(dateStart).trim(),
+  };
+}

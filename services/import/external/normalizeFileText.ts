@@ -1,0 +1,26 @@
+import { ImportFileError } from "@/services/import/ImportFileError";
+
+const CODE_FENCE = "```";
+
+/** Text that was copied from a chat or a README can keep its Markdown fence. */
+function removeCodeFence(text: string): string {
+  if (!text.startsWith(CODE_FENCE) || !text.trimEnd().endsWith(CODE_FENCE)) return text;
+  return text.slice(text.indexOf("\n"), text.lastIndexOf(CODE_FENCE));
+}
+
+/** Returns `fileText` in NFC, with LF line endings and no BOMs. Throws if garbled or empty. */
+export function normalizeFileText(fileText: string): string {
+  if (fileText.includes("\uFFFD") || fileText.includes("\0")) {
+    throw new ImportFileError(
+      "Some characters in this file are unreadable, because its encoding is not UTF-8. " +
+        "Save it as UTF-8 (in a spreadsheet, “CSV UTF-8”) and try again.",
+    );
+  }
+  const text = removeCodeFence(
+    fileText.replaceAll("\uFEFF", "").replaceAll("\r\n", "\n").replaceAll("\r", "\n"),
+  );
+  if (text.trim() === "") {
+    throw new ImportFileError("This file is empty. Export it again, or choose another file.");
+  }
+  return text.normalize("NFC");
+}

@@ -1,0 +1,73 @@
+import { resolveDateOrder } from "@/services/import/external/calendarDay";
+import { convertHtmlToText } from "@/services/import/external/convertHtmlToText";
+import type { ParseOptions, ParseTask } from "@/services/import/external/externalFile";
+import { forEachInBatches } from "@/services/import/external/forEachInBatches";
+import { type Entry, QuoteCollector } from "@/services/import/external/QuoteCollector";
+import {
+  formatPage,
+  isTrueValue,
+  parseAuthor,
+  parseTagNames,
+} from "@/services/import/external/table/cellValues";
+import { createFieldReaders, type FieldReaders } from "@/services/import/external/table/columns";
+import { applyReadwiseRules } from "@/services/import/external/table/readwise";
+import type { Table } from "@/services/import/external/table/table";
+
+const EXTRA_CELLS_REASON =
+  "Has more cells than there are columns. Put quotation marks around text that contains the separator.";
+
+function isBlank(cells: string[]): boolean {
+  return cells.every((cell) => cell.trim() === "");
+}
+
+/** Exports that were joined into one file repeat their header. */
+function isHeader(cells: string[], columnNames: string[]): boolean {
+  return cells[0] === columnNames[0] && cells.join() === columnNames.join();
+}
+
+function hasExtraCells(cells: string[], columnNames: string[]): boolean {
+  return cells.length > columnNames.length && !isBlank(cells.slice(columnNames.length));
+}
+
+function readEntry(cells: string[], number: number, read: FieldReaders): Entry {
+  const page = read.page(cells);
+  const note = read.note(cells);
+  return {
+    number,
+    text: read.text(cells),
+    author: parseAuthor(read.author(cells)),
+    source: read.source(cells),
+    sourceLocation: page ? formatPage(page) : read.location(cells),
+    dateText: read.date(cells),
+    isFavorite: isTrueValue(read.favorite(cells)),
+    tagNames: parseTagNames(read.tags(cells)),
+    reflectionBodies: note ? [note] : [],
+  };
+}
+
+export function* parseTable(table: Table, options: ParseOptions): ParseTask {
+  const { format, columnNames, rows, firstRowNumber } = table;
+  const read = createFieldReaders(columnNames);
+  const dateOrder = resolveDateOrder(rows.map(read.date).filter(Boolean), options.dateOrder);
+  const collector = new QuoteCollector(format, dateOrder);
+  // A blank row is layout in a spreadsheet, but in JSON it stands for an unrecognized item.
+  const isJson = format === "jsonList" || format === "koreader";
+
+  yield* forEachInBatches(rows, [0.2, 1], (cells, index) => {
+    if (!isJson && isHeader(cells, columnNames)) return;
+    const entry = readEntry(cells, firstRowNumber + index, read);
+    if (format === "goodreads") entry.text = convertHtmlToText(entry.text);
+    const skipReason = format === "readwise" ? applyReadwiseRules(entry, cells, read) : undefined;
+
+    if (hasExtraCells(cells, columnNames)) {
+      collector.reportInvalid({ number: entry.number }, EXTRA_CELLS_REASON);
+    } else if (skipReason) {
+      collector.reportSkipped(entry, skipReason);
+    } else if (entry.text !== "") {
+      collector.addEntry(entry);
+    } else if (isJson || !isBlank(cells)) {
+      collector.reportInvalid(entry, "Has no quote text.");
+    }
+  });
+  return collector.file;
+}
