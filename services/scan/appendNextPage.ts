@@ -1,0 +1,20 @@
+import { joinWrappedText } from "@/services/scan/joinWrappedText";
+import { isUppercaseStart } from "@/services/scan/textShape";
+
+/** Only verse has single line breaks; paragraphs are separated by an empty line. */
+function isVerse(paragraph: string): boolean {
+  return paragraph.includes("\n");
+}
+
+/** Continues `earlierText` with `nextPageText`, and rejoins a word hyphenated across the pages. */
+export function appendNextPage(earlierText: string, nextPageText: string): string {
+  const [text, nextText] = [earlierText.trimEnd(), nextPageText.trim()];
+  if (text === "" || nextText === "") return text + nextText;
+
+  const [lastParagraph] = text.split("\n\n").slice(-1);
+  const [nextParagraph] = nextText.split("\n\n");
+  const isVerseBreak =
+    isVerse(lastParagraph) || (isVerse(nextParagraph) && isUppercaseStart(nextText));
+  if (isVerseBreak && !text.endsWith("-")) return `${text}\n${nextText}`;
+  return joinWrappedText(text, nextText, `${text}\n${nextText}`);
+}
