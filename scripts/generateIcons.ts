@@ -61,15 +61,13 @@ async function renderSilhouette(): Promise<Sharp> {
 /** Fits `image` into a transparent square of `size` pixels, with `padding` pixels on each side. */
 function fitImage(image: Sharp, size: number, padding: number): Sharp {
   const innerSize = size - 2 * padding;
-  return image
-    .resize(innerSize, innerSize, { fit: "contain", background: TRANSPARENT })
-    .extend({
-      top: padding,
-      right: padding,
-      bottom: padding,
-      left: padding,
-      background: TRANSPARENT,
-    });
+  return image.resize(innerSize, innerSize, { fit: "contain", background: TRANSPARENT }).extend({
+    top: padding,
+    right: padding,
+    bottom: padding,
+    left: padding,
+    background: TRANSPARENT,
+  });
 }
 
 /** Renders the image that Android's widget picker shows, at 3x density. */

@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 
 import { expo as appConfig } from "@/app.json";
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "@/constants/palettes";
 import { assertFileContains, assertNoViolations, type Checks } from "@/scripts/release/checks";
 
 export function createAndroidChecks(androidDirectory: string): Checks {
@@ -14,10 +15,7 @@ export function createAndroidChecks(androidDirectory: string): Checks {
     assertNoViolations(missingPaths, "Missing from android/app/src/main:");
   }
 
-  function assertColors(
-    valuesDirectory: string,
-    palette: { primary: string; surface: string; background: string },
-  ): void {
+  function assertColors(valuesDirectory: string, palette: Palette): void {
     assertFileContains(
       join(mainDirectory, "res", valuesDirectory, "colors.xml"),
       `"theme_primary">${palette.primary}<`,
@@ -137,12 +135,8 @@ export function createAndroidChecks(androidDirectory: string): Checks {
     },
 
     "Android: native colors match the light and dark palettes": () => {
-      assertColors("values", { primary: "#2F4F3A", surface: "#FFFDF7", background: "#F5EEDF" });
-      assertColors("values-night", {
-        primary: "#B5D2A5",
-        surface: "#212926",
-        background: "#151A18",
-      });
+      assertColors("values", LIGHT_PALETTE);
+      assertColors("values-night", DARK_PALETTE);
     },
   };
 }

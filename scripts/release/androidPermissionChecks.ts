@@ -1,4 +1,4 @@
-import { AndroidConfig } from "expo/config-plugins";
+import { type AndroidManifest, XML } from "expo/config-plugins";
 import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
 import { join } from "node:path";
@@ -21,7 +21,8 @@ const RELEASE_PERMISSIONS = [
 ];
 
 async function readManifestPermissions(manifestPath: string): Promise<Permission[]> {
-  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
+  // readAndroidManifestAsync would reject `<manifest />`, which is valid in a library.
+  const { manifest } = (await XML.readXMLAsync({ path: manifestPath })) as AndroidManifest;
   const elements = [
     ...(manifest["uses-permission"] ?? []),
     ...(manifest["uses-permission-sdk-23"] ?? []),

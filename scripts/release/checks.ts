@@ -11,7 +11,8 @@ export async function runChecks(checks: Checks): Promise<void> {
       await check();
       console.log(`PASS ${statement}`);
     } catch (error) {
-      console.error(`FAIL ${statement}\n${String(error).replace(/^/gm, "     ")}`);
+      const message = error instanceof Error ? error.message : String(error);
+      console.error(`FAIL ${statement}\n${message.replace(/^/gm, "     ")}`);
       process.exitCode = 1;
     }
   }
