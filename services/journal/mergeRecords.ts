@@ -10,7 +10,7 @@ const CONTENT_FIELDS = [
   "sourceLocation", "isFavorite", "tagIds", "captureMethod", "entryDate", "origin", "kind",
   "createdAt", "updatedAt", "sourceUpdatedAt", "deletedAt",
 ];
-const ALL_FIELDS = [...CONTENT_FIELDS, "lastRevisitedAt", "revisitCount", "editIds"];
+const CONTENT_AND_REVISIT_FIELDS = [...CONTENT_FIELDS, "lastRevisitedAt", "revisitCount"];
 
 export interface MergeResult {
   record: JournalRecord;
@@ -19,10 +19,13 @@ export interface MergeResult {
 }
 
 export function isSameVersion(left: JournalRecord, right: JournalRecord): boolean {
-  return (
-    left.data === right.data ||
-    JSON.stringify(left.data, ALL_FIELDS) === JSON.stringify(right.data, ALL_FIELDS)
-  );
+  return left.data === right.data || serializeVersion(left) === serializeVersion(right);
+}
+
+/** An edit appends to `editIds` and a merge sorts them, so only the last id's index is significant. */
+function serializeVersion({ data }: JournalRecord): string {
+  const editIds = "editIds" in data ? mergeEditIds(data.editIds, getLastEditId(data)) : [];
+  return JSON.stringify(data, CONTENT_AND_REVISIT_FIELDS) + editIds.join();
 }
 
 /** Merges two versions of one record, for sync and import. The argument order has no effect. */

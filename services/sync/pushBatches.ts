@@ -1,0 +1,44 @@
+import { getBucketIndex } from "@/services/storage/buckets";
+import { BUCKET_KEYS } from "@/services/storage/storageKeys";
+import type { OutgoingRecord } from "@/types/cloudStore";
+import type { StoredRecord } from "@/types/records";
+import { encodePayload, getRecordKey } from "./cloudPayload";
+
+const MAX_BATCH_RECORD_COUNT = 200;
+// In UTF-16 code units, which keeps a batch under 1 MB of UTF-8.
+const MAX_BATCH_PAYLOAD_LENGTH = 300_000;
+
+interface PushBatch {
+  storedRecords: StoredRecord[];
+  /** The encoded `storedRecords`, in the same order. */
+  outgoingRecords: OutgoingRecord[];
+}
+
+/** Encodes one batch at a time, so that a large journal never blocks the event loop. */
+export function* createPushBatches(records: StoredRecord[]): Generator<PushBatch> {
+  let batch: PushBatch = { storedRecords: [], outgoingRecords: [] };
+  let payloadLength = 0;
+  for (const record of sortByBucket(records)) {
+    const payload = encodePayload(record);
+    const baseVersion = record.cloudVersion;
+    batch.storedRecords.push(record);
+    batch.outgoingRecords.push({ key: getRecordKey(record), payload, baseVersion });
+    payloadLength += payload.length;
+    if (
+      batch.storedRecords.length === MAX_BATCH_RECORD_COUNT ||
+      payloadLength >= MAX_BATCH_PAYLOAD_LENGTH
+    ) {
+      yield batch;
+      batch = { storedRecords: [], outgoingRecords: [] };
+      payloadLength = 0;
+    }
+  }
+  if (batch.storedRecords.length > 0) yield batch;
+}
+
+/** In bucket order, acknowledging a batch rewrites a few buckets instead of most of them. */
+function sortByBucket(records: StoredRecord[]): StoredRecord[] {
+  const buckets = BUCKET_KEYS.map((): StoredRecord[] => []);
+  for (const record of records) buckets[getBucketIndex(record.data.id)].push(record);
+  return buckets.flat();
+}
