@@ -17,6 +17,8 @@ export interface LibraryQuery {
 /** An author, source or tag, with the number of live quotes that have it. */
 export interface Facet {
   name: string;
+  /** The normalized name. */
+  searchKey: string;
   quoteCount: number;
 }
 

@@ -1,7 +1,9 @@
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+// Everything but printable ASCII. Regular expressions are slow without a JIT, so a text is scanned
+// once, and only these short runs go through Unicode normalization.
+const SPECIAL_RUN_PATTERN = /[^ -~]+/g;
 // Marks outside this range carry meaning in scripts such as Devanagari and kana.
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
-// A single space is left unmatched, because replacing each one is slow without a JIT.
+// A single space is left unmatched, because replacing each one is slow.
 const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
 // prettier-ignore
@@ -10,24 +12,26 @@ const REPLACEMENTS: Record<string, string> = {
   "‘": "'", "’": "'", "‚": "'", "‛": "'", "‹": "'", "›": "'",
   "“": '"', "”": '"', "„": '"', "‟": '"', "«": '"', "»": '"',
 };
-const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}]`, "g");
+const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}\\s]`, "g");
 
 export function collapseWhitespace(text: string): string {
   return text.replace(IRREGULAR_WHITESPACE_PATTERN, " ");
 }
 
-/** Removes differences of case, accent and quotation mark style. */
-export function foldCharacters(text: string): string {
-  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
-  return text
+/**
+ * Returns the form in which texts are compared, without differences of case, accent, quotation mark
+ * style or whitespace. The result contains no line break.
+ */
+export function normalizeText(text: string): string {
+  const foldedText = text.replace(SPECIAL_RUN_PATTERN, foldCharacters).toLowerCase();
+  return foldedText.includes("  ") ? collapseWhitespace(foldedText) : foldedText;
+}
+
+function foldCharacters(characters: string): string {
+  return characters
     .normalize("NFKD")
     .toLowerCase()
     .replace(DIACRITIC_PATTERN, "")
     .normalize("NFC")
-    .replace(REPLACEMENT_PATTERN, (character) => REPLACEMENTS[character]);
-}
-
-/** Returns the form in which texts are compared. The result contains no line break. */
-export function normalizeText(text: string): string {
-  return collapseWhitespace(foldCharacters(text));
+    .replace(REPLACEMENT_PATTERN, (character) => REPLACEMENTS[character] ?? " ");
 }

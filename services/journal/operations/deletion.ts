@@ -2,6 +2,7 @@ import type { JournalRecord, Quote } from "@/types/records";
 import { createDeletionMarker, isRestorable } from "../deletionMarker";
 import type { Journal, JournalWriter } from "../journal";
 import type { JournalRecords } from "../JournalRecords";
+import { isDeletedWithQuote } from "../recentlyDeleted";
 import { applyChanges, applyEdit, wrapRecords } from "../recordVersions";
 
 type ChildRecord = JournalRecord<"reflection" | "interpretation">;
@@ -51,10 +52,10 @@ export function restoreQuotes(journal: Journal, ids: string[]): Promise<void> {
 
 /** Restores the reflections and interpretations that were not deleted before their quote. */
 export function restoreChildRecords(writer: JournalWriter, tombstones: Quote[]): Promise<void> {
-  const deletedAtByQuoteId = new Map(tombstones.map((quote) => [quote.id, quote.deletedAt]));
+  const quotesById = new Map(tombstones.map((quote) => [quote.id, quote]));
   const children = listChildTombstones(writer.records).filter(({ data }) => {
-    const quoteDeletedAt = deletedAtByQuoteId.get(data.quoteId);
-    return quoteDeletedAt && data.deletedAt && data.deletedAt >= quoteDeletedAt;
+    const quote = quotesById.get(data.quoteId);
+    return quote && isDeletedWithQuote(data, quote);
   });
   return writer.saveRecords(children.map((child) => restoreChildRecord(writer, child)));
 }

@@ -1,0 +1,47 @@
+import uFuzzy from "@leeoniya/ufuzzy";
+import { splitIntoBatches } from "@/services/splitIntoBatches";
+import { normalizeText } from "@/services/text/normalizeText";
+import { splitWords, WORD_CHARACTERS } from "@/services/text/splitWords";
+import { yieldToEventLoop } from "@/services/yieldToEventLoop";
+
+const MAX_CLOSE_MATCHES = 30;
+const BATCH_SIZE = 500;
+
+const fuzzyMatcher = new uFuzzy({
+  interSplit: " ",
+  intraSplit: null,
+  intraChars: `[${WORD_CHARACTERS}']`,
+  intraMode: 1,
+  // One insertion, substitution, transposition or deletion per word. Short words get less
+  // tolerance, because they would match nearly every text.
+  intraRules: ({ length }) => ({
+    intraSlice: [length >= 5 ? 0 : 1, Infinity],
+    intraIns: length >= 3 ? 1 : 0,
+    intraTrn: length >= 3 ? 1 : 0,
+    intraSub: length >= 4 ? 1 : 0,
+    intraDel: length >= 4 ? 1 : 0,
+  }),
+});
+
+/** Returns the indexes of the first `searchTexts` that hold every word of `query`, or nearly. */
+export async function findCloseMatchIndexes(
+  searchTexts: string[],
+  query: string,
+  signal: AbortSignal,
+): Promise<number[]> {
+  // The longest word is usually the rarest, so it leaves the fewest texts for the other words.
+  const words = [...new Set(splitWords(normalizeText(query)))].sort((a, b) => b.length - a.length);
+  if (words.length === 0) return [];
+
+  const matchIndexes: number[] = [];
+  for (const batch of splitIntoBatches([...searchTexts.keys()], BATCH_SIZE)) {
+    await yieldToEventLoop();
+    if (signal.aborted || matchIndexes.length >= MAX_CLOSE_MATCHES) break;
+    let indexes = batch;
+    for (const word of words) {
+      if (indexes.length > 0) indexes = fuzzyMatcher.filter(searchTexts, word, indexes) ?? [];
+    }
+    matchIndexes.push(...indexes);
+  }
+  return matchIndexes.slice(0, MAX_CLOSE_MATCHES);
+}

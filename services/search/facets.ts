@@ -1,0 +1,67 @@
+import type { JournalRecords } from "@/services/journal/JournalRecords";
+import { compareStrings } from "@/services/text/compareStrings";
+import { normalizeText } from "@/services/text/normalizeText";
+import type { Facet } from "@/types/library";
+
+export function listAuthorFacets(records: JournalRecords): Facet[] {
+  return listNameFacets(records, "author");
+}
+
+export function listSourceFacets(records: JournalRecords): Facet[] {
+  return listNameFacets(records, "source");
+}
+
+/** Includes tags that no quote has. */
+export function listTagFacets(records: JournalRecords): Facet[] {
+  const counts = countNames(
+    records.listLiveQuotes().flatMap(({ tagIds }) => records.getTagNames(tagIds)),
+  );
+  return records
+    .getTagGroups()
+    .map(({ name }) => ({
+      name,
+      searchKey: normalizeText(name),
+      quoteCount: counts.get(name) ?? 0,
+    }))
+    .sort(compareFacets);
+}
+
+export function searchFacets(facets: Facet[], searchText: string): Facet[] {
+  const term = normalizeText(searchText).trim();
+  return facets.filter(({ searchKey }) => searchKey.includes(term));
+}
+
+/** Returns the names in which a word starts with `input`, except a name equal to `input`. */
+export function suggestNames(facets: Facet[], input: string): string[] {
+  const term = normalizeText(input).trim();
+  return facets
+    .filter(({ searchKey }) => searchKey.startsWith(term) || searchKey.includes(` ${term}`))
+    .map(({ name }) => name)
+    .filter((name) => name !== input);
+}
+
+/** Spellings that differ only in case or accents count as one name. */
+function listNameFacets(records: JournalRecords, field: "author" | "source"): Facet[] {
+  const facetsByKey = new Map<string, Facet>();
+  const counts = countNames(records.listLiveQuotes().map((quote) => quote[field] ?? ""));
+  counts.delete("");
+  for (const [name, quoteCount] of counts) {
+    const searchKey = normalizeText(name);
+    const facet = facetsByKey.get(searchKey) ?? { name, searchKey, quoteCount: 0 };
+    if (quoteCount > facet.quoteCount) facet.name = name;
+    facet.quoteCount += quoteCount;
+    facetsByKey.set(searchKey, facet);
+  }
+  return [...facetsByKey.values()].sort(compareFacets);
+}
+
+function countNames(names: string[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const name of names) counts.set(name, (counts.get(name) ?? 0) + 1);
+  return counts;
+}
+
+/** The most used first, then by name. */
+function compareFacets(left: Facet, right: Facet): number {
+  return right.quoteCount - left.quoteCount || compareStrings(left.searchKey, right.searchKey);
+}
