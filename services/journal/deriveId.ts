@@ -1,10 +1,18 @@
-import { parse, v5 } from "uuid";
+import { stringify } from "uuid";
+import { calculateMurmurHash128 } from "./murmurHash128";
 
-// Part of the data format: another namespace would duplicate every record with a derived id.
-const NAMESPACE = parse("6f1d7c0e-52b4-4a3e-9d57-3c8e0b6a41f2");
+const ENCODER = new TextEncoder();
 
-/** Returns a UUID v5 of `parts`, equal on every device. */
+/**
+ * Returns a UUID of `parts`, equal on every device. Part of the data format: another result would
+ * duplicate every record with a derived id. It is version 8 (custom), because the SHA-1 of
+ * version 5 would take most of an import's time without a JIT.
+ */
 export function deriveId(...parts: string[]): string {
-  // JSON keeps the parts distinct and escapes lone surrogates, which uuid cannot encode.
-  return v5(JSON.stringify(parts), NAMESPACE);
+  // JSON keeps the parts distinct and escapes lone surrogates, which UTF-8 cannot encode.
+  const bytes = calculateMurmurHash128(ENCODER.encode(JSON.stringify(parts)));
+  // The version and variant bits of RFC 9562.
+  bytes[6] = (bytes[6] & 0x0f) | 0x80;
+  bytes[8] = (bytes[8] & 0x3f) | 0x80;
+  return stringify(bytes);
 }
