@@ -1,0 +1,98 @@
+import { isDeletionMarker } from "@/services/journal/deletionMarker";
+import type { Quote } from "@/types/records";
+import type { ExternalFormat, ExternalQuote } from "../external/externalFile";
+import { getContentKey } from "./contentId";
+
+// A shorter text can be a different quote when its author or source differs.
+const MIN_DISTINCTIVE_LENGTH = 40;
+const RESIZABLE_FORMATS: ExternalFormat[] = ["kindle", "readwise", "koreader"];
+const RANGE_PATTERN = /^(\D*)(\d+)(?:-(\d+))?$/;
+
+interface Passage {
+  textKey: string;
+  /** `unit` is the whole location where it has no number, as in "p. vii". */
+  range?: { unit: string; start: number; end: number };
+}
+
+interface Candidate extends Passage {
+  quote: Quote;
+  isMatched: boolean;
+}
+
+/** Finds the stored quote, live or deleted, that an entry of a file stands for. */
+export class QuoteMatcher {
+  private readonly quotesByContentId = new Map<string, Quote>();
+  private readonly candidatesByText = new Map<string, Candidate[]>();
+  private readonly highlightsBySource = new Map<string, Candidate[]>();
+
+  constructor(
+    private readonly format: ExternalFormat,
+    private readonly entriesByContentId: ReadonlyMap<string, ExternalQuote>,
+  ) {}
+
+  addStoredQuote(quote: Quote): void {
+    // Edit ids outlast every edit and deletion, so they record which entries a quote came from.
+    const contentIds = [quote.id, ...quote.editIds].filter((id) => this.entriesByContentId.has(id));
+    for (const id of contentIds) {
+      if (id === quote.id || !this.quotesByContentId.has(id)) this.quotesByContentId.set(id, quote);
+    }
+    if (contentIds.length > 0 || isDeletionMarker(quote)) return;
+
+    const candidate = { ...createPassage(quote), quote, isMatched: false };
+    appendCandidate(this.candidatesByText, candidate.textKey, candidate);
+    const isImported = quote.editIds.includes(quote.id);
+    if (isImported && quote.source && RESIZABLE_FORMATS.includes(this.format)) {
+      appendCandidate(this.highlightsBySource, getContentKey(quote.source), candidate);
+    }
+  }
+
+  /** A quote that no content id identifies is matched to one entry at most. */
+  matchEntry(contentId: string, entry: ExternalQuote): Quote | undefined {
+    const quote = this.quotesByContentId.get(contentId);
+    if (quote || this.candidatesByText.size === 0) return quote;
+
+    const passage = createPassage(entry);
+    const candidate =
+      this.candidatesByText
+        .get(passage.textKey)
+        ?.find((other) => !other.isMatched && isSameQuote(entry, other.quote)) ??
+      this.highlightsBySource
+        .get(getContentKey(entry.source))
+        ?.find((other) => !other.isMatched && isResized(passage, other));
+    if (candidate) candidate.isMatched = true;
+    return candidate?.quote;
+  }
+}
+
+function appendCandidate(index: Map<string, Candidate[]>, key: string, candidate: Candidate): void {
+  const candidates = index.get(key);
+  if (candidates) candidates.push(candidate);
+  else index.set(key, [candidate]);
+}
+
+function createPassage({ text, sourceLocation }: Quote | ExternalQuote): Passage {
+  const textKey = getContentKey(text.normalize("NFC"));
+  if (!sourceLocation) return { textKey };
+  const [, unit = sourceLocation, start = 0, end = start] =
+    RANGE_PATTERN.exec(sourceLocation) ?? [];
+  return { textKey, range: { unit, start: Number(start), end: Number(end) } };
+}
+
+/** `entry` and `quote` have the same text. */
+function isSameQuote(entry: ExternalQuote, quote: Quote): boolean {
+  return (
+    entry.text.length >= MIN_DISTINCTIVE_LENGTH ||
+    (isEitherContained(getContentKey(entry.author), getContentKey(quote.author)) &&
+      isEitherContained(getContentKey(entry.source), getContentKey(quote.source)))
+  );
+}
+
+function isResized({ textKey, range }: Passage, other: Passage): boolean {
+  if (!range || range.unit !== other.range?.unit) return false;
+  const isOverlapping = range.start <= other.range.end && other.range.start <= range.end;
+  return isOverlapping && isEitherContained(textKey, other.textKey);
+}
+
+function isEitherContained(left: string, right: string): boolean {
+  return left.includes(right) || right.includes(left);
+}

@@ -1,0 +1,56 @@
+import { getLastEditId } from "@/services/journal/conflictReflection";
+import { applyChanges } from "@/services/journal/recordVersions";
+import type { Quote } from "@/types/records";
+import type { ExternalQuote } from "../external/externalFile";
+import { deriveContentId, getContentKey } from "./contentId";
+
+// As `now`, the epoch advances `updatedAt` by 1 ms only, so the user's changes win on any device.
+const EPOCH = new Date(0);
+const MIN_USER_UPDATED_AT = "1971-01-01T00:00:00.000Z";
+
+interface ResolvedEntry extends ExternalQuote {
+  contentId: string;
+  tagIds: string[];
+}
+
+/**
+ * Returns `stored` with what has changed in the other app since an earlier import, or `stored`
+ * itself if nothing has. Whatever the user changed in Keepline stays.
+ */
+export function mergeEntry(stored: Quote, entry: ResolvedEntry): Quote {
+  const changes = { ...getResizeChanges(stored, entry), ...getLabelChanges(stored, entry) };
+  return Object.keys(changes).length > 0 ? applyChanges(stored, changes, EPOCH) : stored;
+}
+
+/** Records `contentId` as a past version, so that it finds `quote` after an edit or a deletion. */
+export function addContentId(quote: Quote, contentId: string): Quote {
+  if (quote.editIds.includes(contentId)) return quote;
+  return { ...quote, editIds: [contentId, ...quote.editIds] };
+}
+
+function getResizeChanges(stored: Quote, entry: ResolvedEntry): Partial<Quote> {
+  const { contentId, text, sourceLocation, createdAt = stored.createdAt } = entry;
+  // Kindle dates each resize. Other apps keep the first date, and there the longer text wins.
+  const isLater =
+    createdAt === stored.createdAt
+      ? text.length > stored.text.length
+      : createdAt > stored.createdAt;
+  if (!isLater || getLastEditId(stored) === contentId) return {};
+
+  const isUnedited = getLastEditId(stored) === deriveContentId(stored);
+  if (!isUnedited || getContentKey(text) === getContentKey(stored.text)) return {};
+  const editIds = [...stored.editIds.filter((id) => id !== contentId), contentId];
+  return { text, sourceLocation, createdAt, editIds };
+}
+
+/** Returns a star and tags that were added in the other app. */
+function getLabelChanges(stored: Quote, { isFavorite, tagIds }: ResolvedEntry): Partial<Quote> {
+  const changes: Partial<Quote> = {};
+  if (stored.updatedAt >= MIN_USER_UPDATED_AT) return changes;
+
+  if (isFavorite && !stored.isFavorite) changes.isFavorite = true;
+  // A tag that the user deleted is still in `stored.tagIds`, and so prevents its own return.
+  const isSuperset = stored.tagIds.every((id) => tagIds.includes(id));
+  if (isSuperset && tagIds.length > stored.tagIds.length) changes.tagIds = tagIds;
+  return changes;
+}
