@@ -6,7 +6,7 @@ import { yieldToEventLoop } from "@/services/yieldToEventLoop";
 import type { Quote } from "@/types/records";
 import { getContentWords } from "./contentWords";
 import { JaccardIndex } from "./JaccardIndex";
-import { selectTopIds } from "./selectTopIds";
+import { selectTopIds, type QuoteScores } from "./selectTopIds";
 
 const TAG_WEIGHT = 0.6;
 const WORD_WEIGHT = 0.4;
@@ -38,15 +38,20 @@ export class LocalSimilarity {
 
   /** Returns up to `limit` ids with a score above 0, best first; the smaller id wins a tie. */
   findSimilarIds(quoteId: string, limit: number, excludedIds?: ReadonlySet<string>): string[] {
+    return selectTopIds(this.scoreQuotes(quoteId), limit, excludedIds);
+  }
+
+  /** The quote itself and deleted quotes score 0. */
+  scoreQuotes(quoteId: string): QuoteScores {
     for (const staleId of this.getStaleIds()) this.indexQuote(staleId);
     const slot = this.slotsByQuoteId.get(quoteId);
-    if (slot === undefined) return [];
+    if (slot === undefined) return { quoteIds: [], scores: [] };
 
     const scores = new Float64Array(this.quoteIdsBySlot.length);
     this.tagIndex.addScores(slot, TAG_WEIGHT, scores);
     this.wordIndex.addScores(slot, WORD_WEIGHT, scores);
     scores[slot] = 0;
-    return selectTopIds(this.quoteIdsBySlot, scores, limit, excludedIds);
+    return { quoteIds: this.quoteIdsBySlot, scores };
   }
 
   private getStaleIds(): Set<string> {
