@@ -32,7 +32,8 @@ async function runTesseract(imageUri: string): Promise<Line[]> {
     errorHandler: () => undefined,
   });
   try {
-    await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
+    // Without `debug_file`, Tesseract prints its diagnostics as console errors.
+    await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, debug_file: "/dev/null" });
     const { data } = await worker.recognize(imageUri, {}, { blocks: true });
     return (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);
   } finally {
