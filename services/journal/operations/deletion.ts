@@ -6,9 +6,13 @@ import { isDeletedWithQuote } from "../recentlyDeleted";
 import { applyChanges, applyEdit, wrapRecords } from "../recordVersions";
 
 type ChildRecord = JournalRecord<"reflection" | "interpretation">;
+type Tombstone = JournalRecord<"quote" | "reflection">;
 
-/** Tombstones the quotes with their reflections and interpretations, all with one `deletedAt`. */
-export function deleteQuotes(journal: Journal, ids: string[]): Promise<void> {
+/**
+ * Tombstones the quotes with their reflections and interpretations, all with one `deletedAt`.
+ * Passing the result to `restoreTombstones` undoes the deletion.
+ */
+export function deleteQuotes(journal: Journal, ids: string[]): Promise<Tombstone[]> {
   return journal.runWrite(async ({ records, now, saveRecords }) => {
     const deletedAt = now.toISOString();
     const reflections = ids
@@ -26,6 +30,7 @@ export function deleteQuotes(journal: Journal, ids: string[]): Promise<void> {
       ...wrapRecords("interpretation", interpretations),
     ]);
     await saveRecords(wrapRecords("quote", quotes));
+    return [...wrapRecords("reflection", reflections), ...wrapRecords("quote", quotes)];
   });
 }
 
@@ -39,14 +44,25 @@ export function deleteReflection(journal: Journal, id: string): Promise<void> {
 }
 
 export function restoreQuotes(journal: Journal, ids: string[]): Promise<void> {
+  const tombstones = ids.flatMap((id) => journal.records.getStored("quote", id) ?? []);
+  return restoreTombstones(journal, tombstones);
+}
+
+/** Restores reflections, and quotes with the records that were deleted with them. */
+export function restoreTombstones(journal: Journal, tombstones: Tombstone[]): Promise<void> {
   return journal.runWrite(async (writer) => {
-    const tombstones = ids
-      .flatMap((id) => writer.records.getStored("quote", id)?.data ?? [])
-      .filter(isRestorable);
+    const targets = findRestorable(writer.records, tombstones);
+    const quotes = targets.flatMap(({ type, data }) => (type === "quote" ? data : []));
+    const reflections = targets.filter((record) => record.type === "reflection");
+    await writer.saveRecords(reflections.map((record) => restoreChildRecord(writer, record)));
     // Children first: after an interruption the quote can be restored again.
-    await restoreChildRecords(writer, tombstones);
-    const quotes = tombstones.map((quote) => applyEdit(quote, {}, writer));
-    await writer.saveRecords(wrapRecords("quote", quotes));
+    await restoreChildRecords(writer, quotes);
+    await writer.saveRecords(
+      wrapRecords(
+        "quote",
+        quotes.map((quote) => applyEdit(quote, {}, writer)),
+      ),
+    );
   });
 }
 
@@ -60,30 +76,22 @@ export function restoreChildRecords(writer: JournalWriter, tombstones: Quote[]):
   return writer.saveRecords(children.map((child) => restoreChildRecord(writer, child)));
 }
 
-export function restoreReflections(journal: Journal, ids: string[]): Promise<void> {
-  return journal.runWrite((writer) => {
-    const reflections = ids
-      .flatMap((id) => writer.records.getStored("reflection", id) ?? [])
-      .filter(({ data }) => isRestorable(data));
-    return writer.saveRecords(reflections.map((record) => restoreChildRecord(writer, record)));
-  });
-}
-
 /** Erases the content of deleted quotes and reflections, and of the quotes' deleted children. */
-export function eraseTombstones(
-  journal: Journal,
-  tombstones: JournalRecord<"quote" | "reflection">[],
-): Promise<void> {
+export function eraseTombstones(journal: Journal, tombstones: Tombstone[]): Promise<void> {
   return journal.runWrite(async ({ records, saveRecords }) => {
-    // A record may have been restored since the caller read it.
-    const targets = tombstones
-      .flatMap(({ type, data }) => records.getStored(type, data.id) ?? [])
-      .filter(({ data }) => isRestorable(data));
+    const targets = findRestorable(records, tombstones);
     const targetIds = new Set(targets.map(({ data }) => data.id));
     const children = listChildTombstones(records).filter(({ data }) => targetIds.has(data.quoteId));
     await saveRecords(children.map(createDeletionMarker));
     await saveRecords(targets.map(createDeletionMarker));
   });
+}
+
+/** Reads each record again, because it may have changed since the caller read it. */
+function findRestorable(records: JournalRecords, tombstones: Tombstone[]): Tombstone[] {
+  return tombstones
+    .flatMap(({ type, data }) => records.getStored(type, data.id) ?? [])
+    .filter(({ data }) => isRestorable(data));
 }
 
 function listChildTombstones(records: JournalRecords): ChildRecord[] {

@@ -12,3 +12,7 @@ export const tagSchema = z.object({
   updatedAt: timestampSchema,
   deletedAt: makeOptional(timestampSchema),
 }) satisfies z.ZodType<Tag>;
+
+export function getTagNameError(name: string): string | undefined {
+  return tagNameSchema.safeParse(name).error?.issues[0].message;
+}
