@@ -16,7 +16,7 @@ export interface Attribution {
 const MAX_NAME_WORD_COUNT = 7;
 const LEADING_DASH_PATTERN = /^\s*[-‒–—―~]+\s*/;
 const LOCATION_PATTERN =
-  /[,\s(]+((?:pp?\.|pp?\b|pg\.?|pages?|loc\.|locations?) ?\d+(?:[-–]\d+)?)\)?\.?$/i;
+  /[, (]{1,3}((?:pp?\.|pp?\b|pg\.?|pages?|loc\.|locations?) ?\d+(?:[-–]\d+)?)\)?\.?$/i;
 // A comma before one of these suffixes belongs to the name.
 const AUTHOR_SEPARATOR_PATTERN = /, (?!(?:Jr|Sr|II|III|IV|Ph\.?D|M\.?D)\.?(?:,| \(|$))| [|·•—–] /i;
 const PARENTHESIZED_SOURCE_PATTERN = /^([^,(]+(?:, [JS]r\.?)?) \(([^()]+)\)$/;

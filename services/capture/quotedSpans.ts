@@ -10,6 +10,8 @@ const CLOSING_MARKS: Record<string, string> = {
   "“": '”"', '"': '”"', "”": '”"', "„": '“”"', "«": "»", "»": "«",
   "‘": "’'", "'": "’'", "‚": "‘’'", "「": "」", "『": "』",
 };
+// Each unclosed mark costs a scan to the end of the text.
+const MAX_UNCLOSED_MARK_COUNT = 10;
 const SINGLE_MARKS = "‘'‚";
 const WORD_CHARACTER_PATTERN = /[\p{Lu}\p{Ll}\d]/u;
 const OPENING_CONTEXT_PATTERN = /[\s([—–:：，。]/;
@@ -55,12 +57,16 @@ function findCloseIndex(text: string, openIndex: number): number | undefined {
 /** Returns the outermost quoted spans of `text`, in order. */
 export function findQuotedSpans(text: string): QuotedSpan[] {
   const spans: QuotedSpan[] = [];
-  for (let index = 0; index < text.length; index++) {
+  let unclosedCount = 0;
+  for (let index = 0; index < text.length && unclosedCount < MAX_UNCLOSED_MARK_COUNT; index++) {
     if (!isOpeningMark(text, index)) continue;
     const closeIndex = findCloseIndex(text, index);
-    if (closeIndex === undefined) continue;
-    spans.push({ openIndex: index, closeIndex });
-    index = closeIndex;
+    if (closeIndex === undefined) {
+      unclosedCount++;
+    } else {
+      spans.push({ openIndex: index, closeIndex });
+      index = closeIndex;
+    }
   }
   return spans;
 }

@@ -1,4 +1,4 @@
-import { MAX_QUOTE_LENGTH } from "@/constants/limits";
+import { MAX_AUTHOR_LENGTH, MAX_QUOTE_LENGTH, MAX_SOURCE_LENGTH } from "@/constants/limits";
 import {
   type Attribution,
   isAttributionWithinLimits,
@@ -18,10 +18,12 @@ type PastedQuote = Attribution & { text: string };
 
 // Longer text cannot be saved even after a split, so it is not searched.
 const MAX_SPLIT_LENGTH = 2 * MAX_QUOTE_LENGTH;
+const MAX_ATTRIBUTION_LENGTH = MAX_AUTHOR_LENGTH + MAX_SOURCE_LENGTH;
 // Goodreads may wrap the title onto the line after the author's comma.
 const LAST_LINE_PATTERN = /\n[^\S\n]*([-‒–—―~].*(?:, *\n.+|$))$/;
 // A dash starts an attribution only after a finished sentence or a closing quotation mark.
 const INLINE_DASH_PATTERN = /[.!?…。”"’'»«“」][^\S\n]*(?=[-‒–—―~])/g;
+const ABBREVIATION_END_PATTERN = /[. ]\p{L}\.$/u;
 const LOWERCASE_NAME_PATTERN = /^(?:[\p{Ll}.]+ ){1,2}\p{Ll}+$/u;
 const DIALOGUE_TAG_PATTERN = /\b(?:he|she|they|we|the|said|says|\w+ed)\b/;
 
@@ -59,8 +61,10 @@ function splitAtInlineDash(text: string): PastedQuote | undefined {
   const spans = findQuotedSpans(text);
   for (const match of text.matchAll(INLINE_DASH_PATTERN)) {
     const dashIndex = match.index + match[0].length;
+    if (text.length - dashIndex > MAX_ATTRIBUTION_LENGTH) continue;
     if (spans.some((span) => span.openIndex < dashIndex && dashIndex < span.closeIndex)) continue;
     const body = trimBody(text.slice(0, dashIndex));
+    if (ABBREVIATION_END_PATTERN.test(body)) continue;
     const tail = text.slice(dashIndex);
     const attribution = parseAttribution(tail);
     if (!attribution || !isPersonName(attribution.author) || tail.includes("\n")) continue;

@@ -52,6 +52,7 @@ it.each([
   "“Stop!” — John shouted",
   "“Stop!” — John, still running, waved.",
   "I have one love — Paris",
+  "He left the U.S.-China Summit",
   "Who came? — Marie.",
   "— Qui est là ?\n— Marie",
   "Pack:\n- Boots",
