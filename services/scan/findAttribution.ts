@@ -4,6 +4,7 @@ import {
   isPersonName,
   parseAttribution,
 } from "@/services/capture/parseAttribution";
+import { isEnclosedInQuotationMarks } from "@/services/capture/quotedSpans";
 import type { Paragraph } from "@/services/scan/findParagraphs";
 import {
   getCenterY,
@@ -12,9 +13,16 @@ import {
   isForcedBreak,
   isLeftAligned,
   isRightAligned,
+  isSameRow,
   type Line,
 } from "@/services/scan/lineGeometry";
-import { countLetters, isNoise, isSentenceEnd, isTitleCase } from "@/services/scan/textShape";
+import {
+  countLetters,
+  countWords,
+  isNoise,
+  isSentenceEnd,
+  isTitleCase,
+} from "@/services/scan/textShape";
 
 export interface ScannedAttribution extends Attribution {
   hasDash: boolean;
@@ -26,8 +34,11 @@ const MAX_NAME_GAP_HEIGHTS = 3;
 const MAX_SOURCE_GAP_HEIGHTS = 1.5;
 // A right-aligned name may lie beyond the ragged edge of the quote.
 const MAX_OVERHANG_EMS = 6;
-const MAX_FONT_SIZE_RATIO = 1.15;
+const LARGER_FONT_RATIO = 1.15;
+const SMALLER_FONT_RATIO = 0.9;
 const MIN_LETTER_COUNT = 3;
+const MAX_CREDIT_WORD_COUNT = 2;
+const BYLINE_OR_EXCLAMATION_PATTERN = /^by |[!?]$/i;
 
 function findLineBelow(anchor: Line, lines: Line[]): Line | undefined {
   const rightLimit = anchor.right + MAX_OVERHANG_EMS * anchor.fontSize;
@@ -42,6 +53,15 @@ function isAligned(a: Line, b: Line): boolean {
   return isLeftAligned(a, b) || isCenterAligned(a, b) || isRightAligned(a, b);
 }
 
+function isInRow(line: Line, lines: Line[]): boolean {
+  return lines.some((other) => other !== line && isSameRow(other, line));
+}
+
+function isListItem(line: Line, lines: Line[]): boolean {
+  const next = findLineBelow(line, lines);
+  return next !== undefined && isDashPrefixed(next.text) && isLeftAligned(line, next);
+}
+
 /** Returns the text of `line`, with the line below if that continues it or is a title. */
 function readCredit(line: Line, quote: Paragraph, lines: Line[]): string {
   const next = findLineBelow(line, lines);
@@ -49,14 +69,38 @@ function readCredit(line: Line, quote: Paragraph, lines: Line[]): string {
   if (next.top - line.bottom > MAX_SOURCE_GAP_HEIGHTS * getHeight(line)) return line.text;
   if (isNoise(next.text.replace(/,? \(?\d{4}\)?$/, ""))) return line.text;
 
-  if (/(?:,| \p{Ll}+)$/u.test(line.text) && isTitleCase(`A ${next.text}`)) {
-    return `${line.text} ${next.text}`;
+  if (/(?:,| \p{Ll}{1,3})$/u.test(line.text)) return `${line.text} ${next.text}`;
+  const source = parseAttribution(line.text)?.source;
+  if (!source) {
+    return isTitleCase(next.text) && !isInRow(next, lines)
+      ? `${line.text}, ${next.text}`
+      : line.text;
   }
-  if (!parseAttribution(line.text)?.source) {
-    return isTitleCase(next.text) ? `${line.text}, ${next.text}` : line.text;
-  }
-  const isWrapped = !isForcedBreak(line, next, quote.right) && !isSentenceEnd(next.text);
+  const isWrapped =
+    !isForcedBreak(line, next, quote.right) && isTitleCase(`${source} ${next.text}`);
   return isWrapped ? `${line.text} ${next.text}` : line.text;
+}
+
+/** Returns whether `line` belongs to the text below it, like the sender of the next message. */
+function isHeadingOfNextText(line: Line, quote: Paragraph, lines: Line[]): boolean {
+  const next = findLineBelow(line, lines);
+  if (!next || isTitleCase(next.text) || next.fontSize < SMALLER_FONT_RATIO * quote.fontSize)
+    return false;
+  return next.top - line.bottom < (line.top - quote.bottom) / 2;
+}
+
+/** Returns whether `line`, a name with no dash, is set like the signature of `quote`. */
+function isSignature(line: Line, quote: Paragraph, lines: Line[]): boolean {
+  if (!isTitleCase(line.text) || BYLINE_OR_EXCLAMATION_PATTERN.test(line.text)) return false;
+  if (line.fontSize > LARGER_FONT_RATIO * quote.fontSize) return false;
+  if (isHeadingOfNextText(line, quote, lines)) return false;
+  const isSmaller = line.fontSize < SMALLER_FONT_RATIO * quote.fontSize;
+  if (line.text.includes(" ")) return isSmaller || isAligned(line, quote);
+
+  // A single word needs more evidence, because it may be a button or a short reply.
+  const isSetApart =
+    isSmaller || isCenterAligned(line, quote) || isEnclosedInQuotationMarks(quote.text);
+  return isSetApart && isAligned(line, quote) && !isInRow(line, lines) && !isSentenceEnd(line.text);
 }
 
 /** Reads the attribution below `quote`: a name after a dash, or a full name that stands alone. */
@@ -69,20 +113,20 @@ export function findAttribution(
   // A dash before the quote too marks a list or a dialogue.
   if (!line || isDashPrefixed(quote.text)) return undefined;
   const attribution = parseAttribution(readCredit(line, quote, lines));
-  if (!attribution || !isPersonName(attribution.author)) return undefined;
+  if (!attribution) return undefined;
 
   const gapInHeights = (line.top - quote.bottom) / Math.max(...quote.lines.map(getHeight));
-  if (isDashPrefixed(line.text)) {
-    return gapInHeights < MAX_DASH_GAP_HEIGHTS ? { ...attribution, hasDash: true } : undefined;
-  }
-  // A single word is more often a control than a name, unless it is centred under a poster.
-  const isDistinctive = line.text.includes(" ") || isCenterAligned(line, quote);
-  const isName =
-    isDistinctive &&
-    isTitleCase(line.text) &&
-    !isNoise(attribution.author) &&
+  const hasDash = isDashPrefixed(line.text);
+  if (gapInHeights > (hasDash ? MAX_DASH_GAP_HEIGHTS : MAX_NAME_GAP_HEIGHTS)) return undefined;
+
+  const { author } = attribution;
+  // A dash also introduces credits such as "African proverb" or "bell hooks".
+  const isShortCredit =
+    countWords(author) <= MAX_CREDIT_WORD_COUNT &&
     !isSentenceEnd(line.text) &&
-    gapInHeights < MAX_NAME_GAP_HEIGHTS &&
-    line.fontSize < MAX_FONT_SIZE_RATIO * quote.fontSize;
-  return isName ? { ...attribution, hasDash: false } : undefined;
+    isSentenceEnd(quote.text);
+  const isAttribution = hasDash
+    ? (isPersonName(author) || isShortCredit) && !isListItem(line, lines)
+    : isPersonName(author) && !isNoise(author) && isSignature(line, quote, lines);
+  return isAttribution ? { ...attribution, hasDash } : undefined;
 }

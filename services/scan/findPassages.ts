@@ -4,7 +4,7 @@ import type { Paragraph } from "@/services/scan/findParagraphs";
 import { joinParagraphs, type Passage } from "@/services/scan/joinParagraphs";
 import { getHeight, isOverlappingHorizontally } from "@/services/scan/lineGeometry";
 import { sortByReadingOrder } from "@/services/scan/sortByReadingOrder";
-import { isContinuation, isNoise, isSentenceEnd, isTitleCase } from "@/services/scan/textShape";
+import { isContinuation, isHeading, isNoise } from "@/services/scan/textShape";
 import type { TextBlock } from "@/types/textReader";
 
 const MAX_FONT_SIZE_DIFFERENCE = 0.15;
@@ -27,8 +27,8 @@ function isSamePassage(paragraph: Paragraph, next: Paragraph): boolean {
   return isNextColumn && isContinuation(paragraph.text, next.text);
 }
 
-function isHeading({ lines, text }: Paragraph): boolean {
-  return lines.length === 1 && isTitleCase(text) && !isSentenceEnd(text);
+function isHeadingLine({ lines, text }: Paragraph): boolean {
+  return lines.length === 1 && isHeading(text);
 }
 
 /** Returns how many of `paragraphs`, from the first, are linked by one quotation. */
@@ -53,8 +53,8 @@ function countQuotedParagraphs(paragraphs: Paragraph[]): number {
 export function findPassages(paragraphs: Paragraph[], blocks: TextBlock[]): Passage[] {
   const content = paragraphs.filter(({ text }) => !isNoise(text));
   // A running head must not come between the two parts of a paragraph on facing pages.
-  const groups = content.filter(isHeading).map((heading) => [heading]);
-  const queue = sortByReadingOrder(content.filter((paragraph) => !isHeading(paragraph)));
+  const groups = content.filter(isHeadingLine).map((heading) => [heading]);
+  const queue = sortByReadingOrder(content.filter((paragraph) => !isHeadingLine(paragraph)));
   while (queue.length > 0) {
     let count = countQuotedParagraphs(queue.slice(0, MAX_QUOTED_PARAGRAPH_COUNT));
     while (count < queue.length && isSamePassage(queue[count - 1], queue[count])) count++;

@@ -3,43 +3,54 @@ import {
   getHeight,
   getMedian,
   isOverlappingHorizontally,
-  isSameRow,
   type Line,
   splitLines,
 } from "@/services/scan/lineGeometry";
-import { isContinuation, isNoise, isSentenceEnd } from "@/services/scan/textShape";
+import { isContinuation, isNoise, isSentenceEnd, isSymbolic } from "@/services/scan/textShape";
 
 // The pitch is the vertical distance from one line to the next.
-const MAX_PITCH_HEIGHTS = 2.3;
+const MIN_PITCH_HEIGHTS = 0.25;
+const MAX_PITCH_HEIGHTS = 2.2;
 const MAX_MID_SENTENCE_PITCH_HEIGHTS = 3.2;
 const PARAGRAPH_PITCH_RATIO = 1.18;
 const MID_SENTENCE_PITCH_RATIO = 1.5;
 
 const MAX_FONT_SIZE_RATIO = 1.2;
 // The estimate is rough for a short line, and too large for a loosely justified one.
-const MAX_UNCERTAIN_FONT_SIZE_RATIO = 1.7;
+const MAX_MID_SENTENCE_FONT_SIZE_RATIO = 2;
 const MIN_HEIGHT_RATIO = 1.08;
+const DESCENDER_HEIGHT_RATIO = 1.2;
 
 function getRatio(a: number, b: number): number {
   return Math.max(a, b) / Math.min(a, b);
 }
 
+/** Returns the height that `line` would have with a descender, which a tight box may lack. */
+function getFullHeight(line: Line): number {
+  return getHeight(line) * (/[gjpqy]/.test(line.text) ? 1 : DESCENDER_HEIGHT_RATIO);
+}
+
 function isDirectlyAbove(line: Line, nextLine: Line): boolean {
-  if (!isOverlappingHorizontally(line, nextLine) || isSameRow(line, nextLine)) return false;
-  const pitch = getCenterY(nextLine) - getCenterY(line);
-  const maxPitch = isContinuation(line.text, nextLine.text)
-    ? MAX_MID_SENTENCE_PITCH_HEIGHTS
-    : MAX_PITCH_HEIGHTS;
-  return pitch < maxPitch * Math.max(getHeight(line), getHeight(nextLine));
+  if (!isOverlappingHorizontally(line, nextLine)) return false;
+  const height = Math.max(getFullHeight(line), getFullHeight(nextLine));
+  const pitch = (getCenterY(nextLine) - getCenterY(line)) / height;
+  if (pitch < MIN_PITCH_HEIGHTS || pitch > MAX_MID_SENTENCE_PITCH_HEIGHTS) return false;
+  return pitch < MAX_PITCH_HEIGHTS || isContinuation(line.text, nextLine.text);
+}
+
+/** Ranks the nearest stack first, and any stack of text before one that ends in an icon. */
+function compareStacks(a: Line[], b: Line[]): number {
+  const [lastOfA, lastOfB] = [a[a.length - 1], b[b.length - 1]];
+  const iconOrder = Number(isSymbolic(lastOfA.text)) - Number(isSymbolic(lastOfB.text));
+  return iconOrder || getCenterY(lastOfB) - getCenterY(lastOfA);
 }
 
 function stackLines(lines: Line[]): Line[][] {
   const stacks: Line[][] = [];
   for (const line of [...lines].sort((a, b) => getCenterY(a) - getCenterY(b))) {
-    // The longest line above wins, so that an icon beside a paragraph does not take it over.
     const [stack] = stacks
       .filter((candidate) => isDirectlyAbove(candidate[candidate.length - 1], line))
-      .sort((a, b) => b[b.length - 1].text.length - a[a.length - 1].text.length);
+      .sort(compareStacks);
     if (stack) stack.push(line);
     else stacks.push([line]);
   }
@@ -57,9 +68,8 @@ function splitAtFontChanges(lines: Line[]): Line[][] {
     const isMidSentence =
       isContinuation(previousLine.text, line.text) ||
       (run.length > 1 && !isSentenceEnd(previousLine.text) && isSentenceEnd(line.text));
-    const maxRatio =
-      isConfirmedByHeight && !isMidSentence ? MAX_FONT_SIZE_RATIO : MAX_UNCERTAIN_FONT_SIZE_RATIO;
-    return getRatio(line.fontSize, fontSize) > maxRatio;
+    const maxRatio = isMidSentence ? MAX_MID_SENTENCE_FONT_SIZE_RATIO : MAX_FONT_SIZE_RATIO;
+    return isConfirmedByHeight && getRatio(line.fontSize, fontSize) > maxRatio;
   });
 }
 

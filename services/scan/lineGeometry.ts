@@ -27,6 +27,7 @@ const GLYPH_WIDTHS: [RegExp, number][] = [
 const DEFAULT_GLYPH_WIDTH = 0.53;
 const WRAP_TOLERANCE_EMS = 1;
 const ALIGNMENT_TOLERANCE_EMS = 0.6;
+const MAX_CENTERED_ASYMMETRY_EMS = 0.7;
 
 function estimateWidthInEms(text: string): number {
   let width = 0;
@@ -53,10 +54,10 @@ export function createLines(blocks: TextBlock[]): Line[] {
   });
 }
 
-/** Returns one line with the given `text` that covers all of `lines`. */
-export function mergeLines(lines: Line[], text = lines.map((line) => line.text).join(" ")): Line {
+/** Returns one line that covers all of `lines`, with their texts joined by spaces. */
+export function mergeLines(lines: Line[]): Line {
   return {
-    text,
+    text: lines.map((line) => line.text).join(" "),
     blockIndexes: lines.flatMap((line) => line.blockIndexes),
     left: Math.min(...lines.map((line) => line.left)),
     right: Math.max(...lines.map((line) => line.right)),
@@ -101,6 +102,14 @@ export function isRightAligned(a: Line, b: Line): boolean {
 
 export function isCenterAligned(a: Line, b: Line): boolean {
   return isWithinAlignmentTolerance((a.left + a.right - b.left - b.right) / 2, a, b);
+}
+
+/** An indent moves one edge of a line. Centring moves both, by the same amount. */
+export function isCentered(lines: Line[]): boolean {
+  return lines.slice(1).every((line, index) => {
+    const asymmetry = line.left - lines[index].left + (line.right - lines[index].right);
+    return Math.abs(asymmetry) < MAX_CENTERED_ASYMMETRY_EMS * line.fontSize;
+  });
 }
 
 /** Returns whether the first word of `nextLine` would have fitted between `line` and `margin`. */

@@ -1,3 +1,4 @@
+import { isDashPrefixed } from "@/services/capture/parseAttribution";
 import {
   getCenterY,
   getHeight,
@@ -6,9 +7,9 @@ import {
   type Line,
   mergeLines,
 } from "@/services/scan/lineGeometry";
-import { isMetadata } from "@/services/scan/textShape";
+import { isLowercaseStart, isMetadata } from "@/services/scan/textShape";
 
-const MAX_WORD_GAP_EMS = 4;
+const MAX_WORD_GAP_EMS = 7;
 const MAX_HEIGHT_RATIO = 2;
 const MAX_NEIGHBOR_DISTANCE_HEIGHTS = 2.2;
 
@@ -19,6 +20,8 @@ function isSameLine(first: Line, second: Line, lines: Line[]): boolean {
   if (gap < 0 || gap > MAX_WORD_GAP_EMS * Math.min(first.fontSize, second.fontSize)) return false;
   if (height > MAX_HEIGHT_RATIO * Math.min(getHeight(first), getHeight(second))) return false;
   if ([first, second].some(({ text }) => isMetadata(text) || !/\p{L}/u.test(text))) return false;
+  // A control beside an attribution is not part of it.
+  if (isDashPrefixed(first.text) && !isLowercaseStart(second.text)) return false;
   // A neighbouring line crosses a gap between words, but not a gutter between columns.
   return lines.some(
     (line) =>

@@ -1,6 +1,12 @@
 import type { Candidate } from "@/services/scan/findCandidates";
 import { getMedian } from "@/services/scan/lineGeometry";
-import { countLetters, countWords, isSentenceEnd } from "@/services/scan/textShape";
+import {
+  countLetters,
+  countWords,
+  isAllCapitals,
+  isSentenceEnd,
+  isTitleCase,
+} from "@/services/scan/textShape";
 
 // Display type outweighs a longer caption, but a headline does not outweigh its article.
 const FONT_SIZE_EXPONENT = 2;
@@ -15,8 +21,9 @@ const LABEL_WEIGHT = 0.1;
 function getShapeWeight({ text, isQuoted }: Candidate): number {
   const isShort = countWords(text) < MIN_WORD_COUNT;
   if (isQuoted) return isShort ? SHORT_QUOTED_WEIGHT : QUOTED_WEIGHT;
-  // Headings and labels have no sentence punctuation.
-  if (isSentenceEnd(text) || /[.,;]\s/.test(text)) return 1;
+  // Headings and labels are in title case or have no sentence punctuation.
+  const isHeadline = isTitleCase(text) && !isAllCapitals(text) && !text.endsWith(".");
+  if (!isHeadline && (isSentenceEnd(text) || /\. |\n/.test(text))) return 1;
   return isShort ? LABEL_WEIGHT : UNFINISHED_WEIGHT;
 }
 

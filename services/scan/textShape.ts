@@ -1,6 +1,8 @@
 const MIN_LETTER_COUNT = 3;
 const MIN_LETTER_SHARE = 0.5;
-const MAX_LABEL_WORD_COUNT = 9;
+const MAX_COUNTER_WORD_COUNT = 5;
+const MAX_METADATA_LOWERCASE_WORD_COUNT = 3;
+const MAX_MINOR_WORD_LENGTH = 4;
 const SENTENCE_END_PATTERN = /[.!?…。！？؟।] ?[”"’'»«“」』)\]]*$/;
 // A handle, a hashtag, an address, a clock time or a separator between fields.
 const METADATA_PATTERN = /[@#]\w|\w[_/]\w|[a-z]{2}\.[a-z]{2}|\d:\d\d| [·•|] |^tags:/;
@@ -21,7 +23,7 @@ export function isSentenceEnd(text: string): boolean {
 }
 
 export function isLowercaseStart(text: string): boolean {
-  return /^\p{Ll}/u.test(text);
+  return /^[“"‘'(]?\p{Ll}/u.test(text);
 }
 
 export function isUppercaseStart(text: string): boolean {
@@ -32,23 +34,41 @@ export function isAllCapitals(text: string): boolean {
   return /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
 }
 
-/** Returns whether `text` starts with a capital, as does each of its words of five or more letters. */
+/** Returns whether all words are capitalised, except some short ones in the middle. */
 export function isTitleCase(text: string): boolean {
-  return isUppercaseStart(text) && !/ \p{Ll}{5}| \p{Ll}+\W*$/u.test(text);
+  const words = text.split(" ");
+  const lowercaseWords = words.filter(isLowercaseStart);
+  return (
+    isUppercaseStart(text) &&
+    !isLowercaseStart(words[words.length - 1]) &&
+    lowercaseWords.length <= words.length / 2 &&
+    lowercaseWords.every((word) => word.length <= MAX_MINOR_WORD_LENGTH)
+  );
 }
 
 export function isContinuation(text: string, nextText: string): boolean {
   return !isSentenceEnd(text) && isLowercaseStart(nextText);
 }
 
-export function isMetadata(text: string): boolean {
-  return isNoise(text) && METADATA_PATTERN.test(text);
+/** Returns whether `text` has too few letters to be words, like a number or a misread icon. */
+export function isSymbolic(text: string): boolean {
+  const letterCount = countLetters(text);
+  return letterCount < MIN_LETTER_COUNT || letterCount < MIN_LETTER_SHARE * text.length;
 }
 
-/** Returns whether `text`, taken alone, has the shape of an icon, a counter, a handle or a control. */
+export function isMetadata(text: string): boolean {
+  if (isSentenceEnd(text) || !METADATA_PATTERN.test(text)) return false;
+  const lowercaseWords = text.split(" ").filter((word) => /^\p{Ll}+[,.]?$/u.test(word));
+  return lowercaseWords.length <= MAX_METADATA_LOWERCASE_WORD_COUNT;
+}
+
+/** Returns whether `text`, taken alone, looks like an icon, a handle, a counter or a control. */
 export function isNoise(text: string): boolean {
-  const letterCount = countLetters(text);
-  if (letterCount < MIN_LETTER_COUNT || letterCount < MIN_LETTER_SHARE * text.length) return true;
-  if (isSentenceEnd(text) || countWords(text) > MAX_LABEL_WORD_COUNT) return false;
-  return /\d/.test(text) || METADATA_PATTERN.test(text) || CONTROL_LABEL_PATTERN.test(text);
+  if (isSymbolic(text) || isMetadata(text)) return true;
+  const isCounter = /\d/.test(text) && countWords(text) <= MAX_COUNTER_WORD_COUNT;
+  return !isSentenceEnd(text) && (isCounter || CONTROL_LABEL_PATTERN.test(text));
+}
+
+export function isHeading(text: string): boolean {
+  return isTitleCase(text) && !isSentenceEnd(text) && !/[,;]$/.test(text);
 }
