@@ -1,5 +1,5 @@
 /** Indexes of an opening quotation mark and of the mark that closes it. */
-export interface QuotedSpan {
+interface QuotedSpan {
   openIndex: number;
   closeIndex: number;
 }
