@@ -43,6 +43,8 @@ export type PushResult =
 
 /** The user's private cloud storage. Methods reject with `CloudStoreError`. */
 export interface CloudStore {
+  /** True when a pull can return versions that a later write has superseded. */
+  readonly keepsOlderVersions?: boolean;
   getStatus(): Promise<CloudStatus>;
   /** Returns the records written after `cursor`. Without `cursor`, starts from the first record. */
   pullRecords(cursor?: string): Promise<CloudPage>;

@@ -24,6 +24,7 @@ export async function openConnection(
 
   return {
     accountId,
+    keepsOlderVersions: cloudStore.keepsOlderVersions,
     pullRecords: (cursor) => callStore(() => cloudStore.pullRecords(cursor)),
     pushRecords: (records) => callStore(() => cloudStore.pushRecords(records)),
     purgeRecords: (markers) => callStore(() => cloudStore.purgeRecords(markers)),

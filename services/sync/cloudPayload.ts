@@ -7,7 +7,6 @@ import { reflectionSchema } from "@/services/journal/schemas/reflection";
 import { tagSchema } from "@/services/journal/schemas/tag";
 import type { CloudRecord } from "@/types/cloudStore";
 import type { JournalRecord } from "@/types/records";
-import { parseJson } from "./parseJson";
 
 const versionSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION) });
 const erasedText = z.literal("");
@@ -52,4 +51,13 @@ export function decodePayload({ key, payload }: CloudRecord): JournalRecord | un
   if (!versionSchema.safeParse(content).success) return undefined;
   const record = recordSchema.safeParse(content).data;
   return record && getRecordKey(record) === key ? record : undefined;
+}
+
+/** Returns undefined when `text` is not valid JSON. */
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
 }

@@ -1,5 +1,4 @@
 import { isDeletionMarker } from "@/services/journal/deletionMarker";
-import type { Journal } from "@/services/journal/journal";
 import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { isSameVersion, mergeRecords } from "@/services/journal/mergeRecords";
 import { wrapRecords } from "@/services/journal/recordVersions";
@@ -8,6 +7,7 @@ import type { JournalRecord, Reflection, StoredRecord } from "@/types/records";
 import { decodePayload } from "./cloudPayload";
 import { groupByKey } from "./groupByKey";
 import { findStoredRecord } from "./storedRecords";
+import type { SyncContext } from "./syncContext";
 
 export interface DecodedRecord {
   key: string;
@@ -35,10 +35,10 @@ export function decodeNewRecords(
   return { decodedRecords, hasUnreadableRecords: decodedRecords.length < newRecords.length };
 }
 
-export function mergeCloudRecords(journal: Journal, decoded: DecodedRecord[]): Promise<void> {
-  return journal.runWrite(async ({ records, saveRecords, writeRecords }) => {
+export function mergeCloudRecords(context: SyncContext, decoded: DecodedRecord[]): Promise<void> {
+  return context.journal.runWrite(async ({ records, saveRecords, writeRecords }) => {
     const mergeAll = (): MergedRecord[] =>
-      groupByKey(decoded).map((versions) => mergeVersions(records, versions));
+      groupByKey(decoded).map((versions) => mergeVersions(context, versions));
 
     let mergedRecords = mergeAll();
     const newReflections = mergedRecords
@@ -55,9 +55,9 @@ export function mergeCloudRecords(journal: Journal, decoded: DecodedRecord[]): P
 }
 
 /** Merges the cloud's `versions` of one record with the local version, if there is one. */
-function mergeVersions(records: JournalRecords, versions: DecodedRecord[]): MergedRecord {
+function mergeVersions(context: SyncContext, versions: DecodedRecord[]): MergedRecord {
   const firstRecord = versions[0].record;
-  const localRecord = records.getStored(firstRecord.type, firstRecord.data.id);
+  const localRecord = context.journal.records.getStored(firstRecord.type, firstRecord.data.id);
   const conflictReflections: Reflection[] = [];
   let merged: JournalRecord = localRecord ?? firstRecord;
   for (const { record } of versions) {
@@ -67,11 +67,16 @@ function mergeVersions(records: JournalRecords, versions: DecodedRecord[]): Merg
     if (result.conflictReflection) conflictReflections.push(result.conflictReflection);
   }
 
-  const isOutdated = ({ record }: DecodedRecord): boolean => !isSameVersion(merged, record);
-  // A store can hold older versions beside a marker, and only a purge erases their content.
+  const cloudRecords = versions.map(({ record }) => record);
+  // Such a store still holds the version that it acknowledged earlier.
+  if (context.connection.keepsOlderVersions && localRecord?.isDirty === false) {
+    cloudRecords.push(localRecord);
+  }
+  const isOutdated = (record: JournalRecord): boolean => !isSameVersion(merged, record);
+  // A marker stays dirty until a purge has erased the content of every older version.
   const isDirty = isDeletionMarker(merged.data)
-    ? localRecord?.isDirty || versions.some(isOutdated)
-    : versions.every(isOutdated);
+    ? localRecord?.isDirty || cloudRecords.some(isOutdated)
+    : cloudRecords.every(isOutdated);
   const cloudVersion = versions[versions.length - 1].version;
   return { storedRecord: { ...merged, isDirty, cloudVersion }, conflictReflections };
 }

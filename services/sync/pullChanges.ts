@@ -1,19 +1,10 @@
-import type { Journal } from "@/services/journal/journal";
-import type { CheckpointStore } from "./checkpoint";
-import type { CloudConnection } from "./cloudConnection";
 import { decodeNewRecords, mergeCloudRecords, type DecodedRecord } from "./mergeCloudRecords";
 import { listStoredRecords } from "./storedRecords";
+import type { SyncContext } from "./syncContext";
 
 // One page touches most buckets, so storing each page would rewrite the journal once per page.
 // Buffering pages up to a fraction of the journal's size keeps the total work linear.
 const BUFFER_FRACTION = 0.5;
-
-export interface SyncContext {
-  journal: Journal;
-  connection: CloudConnection;
-  checkpointStore: CheckpointStore;
-  appVersion: string;
-}
 
 /** Merges every page after the saved cursor. Pages pulled before a failure are kept. */
 export async function pullChanges(context: SyncContext): Promise<void> {
@@ -41,7 +32,7 @@ async function pullBufferedPages(context: SyncContext): Promise<boolean> {
     } while (pulledCount < bufferCapacity);
     return true;
   } finally {
-    await mergeCloudRecords(journal, buffer);
+    await mergeCloudRecords(context, buffer);
     await checkpointStore.updateCheckpoint({ cursor, skippedByAppVersion });
   }
 }

@@ -2,14 +2,15 @@ import { isDeletionMarker } from "@/services/journal/deletionMarker";
 import type { Journal } from "@/services/journal/journal";
 import type { PushResult } from "@/types/cloudStore";
 import type { StoredRecord } from "@/types/records";
-import type { CloudConnection } from "./cloudConnection";
 import { CloudStoreError } from "./CloudStoreError";
 import { decodeNewRecords, mergeCloudRecords } from "./mergeCloudRecords";
 import { createPushBatches } from "./pushBatches";
 import { filterStoredRecords } from "./storedRecords";
+import type { SyncContext } from "./syncContext";
 
 /** Sends every dirty record once. Returns true when a record was saved or a conflict was merged. */
-export async function pushChanges(journal: Journal, connection: CloudConnection): Promise<boolean> {
+export async function pushChanges(context: SyncContext): Promise<boolean> {
+  const { journal, connection } = context;
   const dirtyRecords = filterStoredRecords(journal.records, ({ isDirty }) => isDirty);
   const markers = dirtyRecords.filter(({ data }) => isDeletionMarker(data));
   const others = dirtyRecords.filter(({ data }) => !isDeletionMarker(data));
@@ -30,7 +31,7 @@ export async function pushChanges(journal: Journal, connection: CloudConnection)
     for (const { storedRecords, outgoingRecords } of createPushBatches(records)) {
       const results = await sendRecords(outgoingRecords);
       const savedCount = await acknowledgeSavedRecords(journal, storedRecords, results);
-      const mergedCount = await mergeConflicts(journal, results);
+      const mergedCount = await mergeConflicts(context, results);
       hasProgress ||= savedCount + mergedCount > 0;
       hasFailure ||= results.some(({ outcome }) => outcome === "failed");
     }
@@ -62,11 +63,11 @@ function acknowledgeSavedRecords(
 }
 
 /** The version of an unreadable cloud record is never stored, so no later push overwrites it. */
-async function mergeConflicts(journal: Journal, results: PushResult[]): Promise<number> {
+async function mergeConflicts(context: SyncContext, results: PushResult[]): Promise<number> {
   const cloudRecords = results.flatMap((result) =>
     result.outcome === "conflict" ? result.cloudRecord : [],
   );
-  const { decodedRecords } = decodeNewRecords(journal.records, cloudRecords);
-  await mergeCloudRecords(journal, decodedRecords);
+  const { decodedRecords } = decodeNewRecords(context.journal.records, cloudRecords);
+  await mergeCloudRecords(context, decodedRecords);
   return decodedRecords.length;
 }

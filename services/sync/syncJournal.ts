@@ -1,8 +1,9 @@
 import { CloudStoreError } from "./CloudStoreError";
-import { pullChanges, type SyncContext } from "./pullChanges";
+import { pullChanges } from "./pullChanges";
 import { purgeExpiredTombstones } from "./purgeTombstones";
 import { pushChanges } from "./pushChanges";
 import { listStoredRecords } from "./storedRecords";
+import type { SyncContext } from "./syncContext";
 
 // Ends a run in which records keep changing. Each such change schedules another run.
 const MAX_PUSH_COUNT = 4;
@@ -47,7 +48,7 @@ async function exchangeChanges(context: SyncContext): Promise<void> {
   await pullSkippedRecords(context);
   for (let pushCount = 0; pushCount < MAX_PUSH_COUNT; pushCount++) {
     await purgeExpiredTombstones(context.journal, "synced");
-    if (!(await pushChanges(context.journal, context.connection))) return;
+    if (!(await pushChanges(context))) return;
     // Moves the cursor past this device's own writes, so that the next run has none to pull.
     await pullChanges(context);
   }

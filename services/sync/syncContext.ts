@@ -1,0 +1,11 @@
+import type { Journal } from "@/services/journal/journal";
+import type { CheckpointStore } from "./checkpoint";
+import type { CloudConnection } from "./cloudConnection";
+
+/** What the steps of one sync run share. */
+export interface SyncContext {
+  journal: Journal;
+  connection: CloudConnection;
+  checkpointStore: CheckpointStore;
+  appVersion: string;
+}
