@@ -14,12 +14,19 @@ import type {
   ExternalQuote,
 } from "@/services/import/external/externalFile";
 import { parseDate } from "@/services/import/external/parseDate";
+import { deduplicateNames, QuoteSet } from "@/services/import/external/QuoteSet";
 import { isWithinLength, truncateCodePoints } from "@/services/text/codePoints";
 import { formatNumber } from "@/services/text/formatCount";
 import { collapseWhitespace } from "@/services/text/normalizeText";
 import { splitText } from "@/services/text/splitText";
 
 const MAX_LABEL_SOURCE_LENGTH = 60;
+const FIELD_LIMITS = {
+  author: MAX_AUTHOR_LENGTH,
+  source: MAX_SOURCE_LENGTH,
+  location: MAX_SOURCE_LOCATION_LENGTH,
+  tag: MAX_TAG_LENGTH,
+};
 const ENTRY_NOUNS: Record<ExternalFormat, string> = {
   kindle: "Clipping",
   readwise: "Row",
@@ -38,27 +45,23 @@ export interface Entry extends Omit<ExternalQuote, "createdAt"> {
 
 type ReportedEntry = Pick<Entry, "number"> & Partial<Pick<Entry, "source" | "reflectionBodies">>;
 
-function addReflection(quote: ExternalQuote, note: string): void {
-  const bodies = splitText(note, MAX_REFLECTION_LENGTH)
+function splitNote(note: string): string[] {
+  return splitText(note, MAX_REFLECTION_LENGTH)
     .map((part) => part.trim())
-    .filter((body) => body !== "" && !quote.reflectionBodies.includes(body));
-  quote.reflectionBodies.push(...bodies);
-}
-
-function addTag(quote: ExternalQuote, tagName: string): void {
-  const isPresent = quote.tagNames.some((name) => name.toLowerCase() === tagName.toLowerCase());
-  if (!isPresent) quote.tagNames.push(tagName);
+    .filter(Boolean);
 }
 
 /** Builds the result for every format: applies the limits, merges repeats and keeps the reports. */
 export class QuoteCollector {
   readonly file: ExternalFile;
   private readonly dateOrder?: DateOrder;
-  private readonly quotesByKey = new Map<string, ExternalQuote>();
+  private readonly quoteSet = new QuoteSet();
+  // Authors, sources and tags recur, and a lookup costs less than a regular expression.
+  private readonly linesByValue = new Map<string, string>();
 
   constructor(format: ExternalFormat, dateOrder?: DateOrder) {
     this.dateOrder = dateOrder;
-    this.file = { format, quotes: [], skipped: [], invalid: [] };
+    this.file = { format, quotes: this.quoteSet.quotes, skipped: [], invalid: [] };
   }
 
   addEntry(entry: Entry): void {
@@ -66,20 +69,11 @@ export class QuoteCollector {
       this.reportInvalid(entry, `Longer than ${formatNumber(MAX_QUOTE_LENGTH)} characters.`);
       return;
     }
-    const quote = this.findOrCreateQuote(entry);
-    quote.sourceLocation ??= this.fitField(
-      entry,
-      "location",
-      entry.sourceLocation,
-      MAX_SOURCE_LOCATION_LENGTH,
-    );
-    quote.createdAt ??= this.readDate(entry);
-    quote.isFavorite ||= entry.isFavorite;
-    entry.tagNames.forEach((name) => {
-      const tagName = this.fitField(entry, "tag", name, MAX_TAG_LENGTH);
-      if (tagName) addTag(quote, tagName);
-    });
-    entry.reflectionBodies.forEach((note) => addReflection(quote, note));
+    const isNew = this.quoteSet.addQuote(this.createQuote(entry));
+    if (!isNew) {
+      const { number, source } = entry;
+      this.reportSkipped({ number, source }, "Repeats an earlier quote in the file.");
+    }
   }
 
   reportSkipped(entry: ReportedEntry, reason: string): void {
@@ -91,37 +85,25 @@ export class QuoteCollector {
   }
 
   /** Reports a fault in one field of an entry that is imported all the same. */
-  private reportInvalidField({ number, source }: ReportedEntry, reason: string): void {
+  reportInvalidField({ number, source }: ReportedEntry, reason: string): void {
     this.reportInvalid({ number, source }, reason);
   }
 
-  private findOrCreateQuote(entry: Entry): ExternalQuote {
-    const { text } = entry;
-    const author = this.fitField(entry, "author", entry.author, MAX_AUTHOR_LENGTH);
-    const source = this.fitField(entry, "source", entry.source, MAX_SOURCE_LENGTH);
-    const key = `${author ?? ""}\n${source ?? ""}\n${text}`.toLowerCase();
-    const existingQuote = this.quotesByKey.get(key);
-    if (existingQuote) {
-      this.reportSkipped({ number: entry.number, source }, "Repeats an earlier quote in the file.");
-      return existingQuote;
-    }
-    const quote: ExternalQuote = {
-      text,
-      author,
-      source,
-      sourceLocation: undefined,
-      createdAt: undefined,
-      isFavorite: false,
-      tagNames: [],
-      reflectionBodies: [],
+  private createQuote(entry: Entry): ExternalQuote {
+    const { sourceLocation, tagNames, reflectionBodies: notes } = entry;
+    return {
+      text: entry.text,
+      author: entry.author ? this.fitField(entry, "author", entry.author) : undefined,
+      source: entry.source ? this.fitField(entry, "source", entry.source) : undefined,
+      sourceLocation: sourceLocation ? this.fitField(entry, "location", sourceLocation) : undefined,
+      createdAt: entry.dateText ? this.readDate(entry) : undefined,
+      isFavorite: entry.isFavorite,
+      tagNames: deduplicateNames(tagNames.map((name) => this.fitField(entry, "tag", name))),
+      reflectionBodies: notes.length > 0 ? notes.flatMap(splitNote) : notes,
     };
-    this.quotesByKey.set(key, quote);
-    this.file.quotes.push(quote);
-    return quote;
   }
 
   private readDate(entry: Entry): string | undefined {
-    if (entry.dateText === "") return undefined;
     const date = parseDate(entry.dateText, this.dateOrder);
     if (!date) {
       this.reportInvalidField(
@@ -132,15 +114,14 @@ export class QuoteCollector {
     return date;
   }
 
-  /** Returns `value` as one line of at most `maxLength` code points, and reports a truncation. */
-  private fitField(
-    entry: Entry,
-    fieldName: string,
-    value: string | undefined,
-    maxLength: number,
-  ): string | undefined {
-    if (!value) return undefined;
-    const line = collapseWhitespace(value);
+  /** Returns `value` as one line within the field's limit, and reports a truncation. */
+  private fitField(entry: Entry, fieldName: keyof typeof FIELD_LIMITS, value: string): string {
+    let line = this.linesByValue.get(value);
+    if (line === undefined) {
+      line = collapseWhitespace(value);
+      this.linesByValue.set(value, line);
+    }
+    const maxLength = FIELD_LIMITS[fieldName];
     if (isWithinLength(line, maxLength)) return line;
     this.reportInvalidField(
       entry,

@@ -33,14 +33,14 @@ export const LOCALES: Record<string, Locale> = {
     unknownAuthor: ["unknown", "unknown author", "n/a"], clippingLimit: ["clipping limit"],
   },
   german: {
-    highlight: ["markierung"], note: ["notiz"], bookmark: ["lesezeichen"],
+    highlight: ["markierung"], note: ["notiz"], bookmark: ["lesezeichen"], article: ["artikel"],
     pagePrefix: ["seite"], location: ["position", "pos."],
     months: ["januar", "februar", "märz", "april", "mai", "juni", "juli", "august",
       "september", "oktober", "november", "dezember"],
     unknownAuthor: ["unbekannt"], clippingLimit: ["maximale anzahl an clipboard"],
   },
   spanish: {
-    highlight: ["subrayado"], note: ["nota"], bookmark: ["marcador"],
+    highlight: ["subrayado", "resaltado"], note: ["nota"], bookmark: ["marcador"],
     pagePrefix: ["página"], location: ["posición"],
     months: ["enero", "febrero", "marzo", "abril", "mayo", "junio", "julio", "agosto",
       "septiembre", "octubre", "noviembre", "diciembre"],

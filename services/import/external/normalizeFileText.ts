@@ -8,6 +8,10 @@ function removeCodeFence(text: string): string {
   return text.slice(text.indexOf("\n"), text.lastIndexOf(CODE_FENCE));
 }
 
+export function normalizeLineEndings(text: string): string {
+  return text.includes("\r") ? text.split("\r\n").join("\n").replaceAll("\r", "\n") : text;
+}
+
 /** Returns `fileText` in NFC, with LF line endings and no BOMs. Throws if garbled or empty. */
 export function normalizeFileText(fileText: string): string {
   if (fileText.includes("\uFFFD") || fileText.includes("\0")) {
@@ -16,9 +20,7 @@ export function normalizeFileText(fileText: string): string {
         "Save it as UTF-8 (in a spreadsheet, “CSV UTF-8”) and try again.",
     );
   }
-  const text = removeCodeFence(
-    fileText.replaceAll("\uFEFF", "").replaceAll("\r\n", "\n").replaceAll("\r", "\n"),
-  );
+  const text = removeCodeFence(normalizeLineEndings(fileText.replaceAll("\uFEFF", "")));
   if (text.trim() === "") {
     throw new ImportFileError("This file is empty. Export it again, or choose another file.");
   }

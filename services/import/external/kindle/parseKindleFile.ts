@@ -13,18 +13,23 @@ function isSamePassage({ text: first }: Clipping, { text: second }: Clipping): b
 /** Kindle appends a record when a highlight is resized, and leaves the earlier one in the file. */
 function indexHighlight(highlight: Clipping, index: HighlightIndex): void {
   for (const earlier of index.findOverlapping(highlight)) {
-    if (!earlier.replacement && isSamePassage(earlier, highlight)) earlier.replacement = highlight;
+    if (earlier.replacement || !isSamePassage(earlier, highlight)) continue;
+    const isShortenedByKindle =
+      highlight.isPastClippingLimit && highlight.text.length < earlier.text.length;
+    if (isShortenedByKindle) highlight.replacement = earlier;
+    else earlier.replacement = highlight;
   }
   index.addHighlight(highlight);
 }
 
-/** Prefers a highlight that ends at the note, where Kindle anchors it, then the nearest record. */
+/** Prefers a highlight that ends at the note, then one saved with it, then the nearest record. */
 function findNoteHighlight(note: Clipping, index: HighlightIndex): Clipping | undefined {
-  const overlapping = index.findOverlapping(note);
-  const endingAtNote = overlapping.filter(({ range }) => range?.end === note.range?.end);
-  let [highlight] = (endingAtNote.length > 0 ? endingAtNote : overlapping).sort(
-    (a, b) => Math.abs(a.number - note.number) - Math.abs(b.number - note.number),
-  );
+  const getScore = ({ range, dateText }: Clipping): number =>
+    (range?.end === note.range?.end ? 2 : 0) + (dateText === note.dateText ? 1 : 0);
+  const getDistance = ({ number }: Clipping): number => Math.abs(number - note.number);
+  let [highlight] = index
+    .findOverlapping(note)
+    .sort((a, b) => getScore(b) - getScore(a) || getDistance(a) - getDistance(b));
   while (highlight?.replacement) highlight = highlight.replacement;
   return highlight;
 }
@@ -32,7 +37,9 @@ function findNoteHighlight(note: Clipping, index: HighlightIndex): Clipping | un
 function attachNote(note: Clipping, index: HighlightIndex, collector: QuoteCollector): void {
   const highlight = findNoteHighlight(note, index);
   if (highlight?.text) {
-    highlight.reflectionBodies.push(note.text);
+    // Kindle also appends a record when a note is extended.
+    const otherNotes = highlight.reflectionBodies.filter((body) => !note.text.startsWith(body));
+    highlight.reflectionBodies = [...otherNotes, note.text];
   } else {
     const reason = "A note whose highlighted text is not in the file.";
     collector.reportInvalid({ ...note, reflectionBodies: [note.text] }, reason);
@@ -42,7 +49,7 @@ function attachNote(note: Clipping, index: HighlightIndex, collector: QuoteColle
 function getSkipReason(clipping: Clipping): string | undefined {
   if (clipping.kind === "bookmark") return "A bookmark, which has no text.";
   if (clipping.kind === "article") return "A whole clipped article, not a highlight.";
-  if (clipping.replacement) return "Highlighted again later. The latest version is kept.";
+  if (clipping.replacement) return "Highlighted more than once. Another version is kept.";
   if (clipping.text !== "") return undefined;
   if (clipping.isPastClippingLimit)
     return "Kindle left out the text, because the book’s clipping limit was reached.";
@@ -55,6 +62,12 @@ function collectClipping(clipping: Clipping, collector: QuoteCollector): void {
     collector.reportSkipped(clipping, skipReason);
   } else if (clipping.kind === "highlight") {
     collector.addEntry(clipping);
+    if (clipping.isPastClippingLimit) {
+      collector.reportInvalidField(
+        clipping,
+        "Imported as far as Kindle saved it, up to the book’s clipping limit.",
+      );
+    }
   } else if (clipping.kind === undefined) {
     collector.reportInvalid(clipping, "Saved in a Kindle language that Keepline can’t read.");
   }

@@ -1,9 +1,13 @@
 import { getWordPattern } from "@/services/import/external/locales";
 
 const KINDS = ["highlight", "note", "bookmark", "article"] as const;
-const KIND_PATTERNS = KINDS.map((kind) => ({ kind, pattern: new RegExp(getWordPattern(kind)) }));
+const KIND_PATTERNS = KINDS.map((kind) => ({
+  kind,
+  pattern: new RegExp(`${getWordPattern(kind)}(?![a-z])`),
+}));
 
 const RANGE_SEPARATOR = `\\s?(?:[-–—]|${getWordPattern("rangeSeparator")})\\s?`;
+const ANY_RANGE_PATTERN = new RegExp(`\\d${RANGE_SEPARATOR}\\d`);
 const PAGE_RANGE = `\\b(\\d+|[ivxlcdm]+)(?:${RANGE_SEPARATOR}(\\d+|[ivxlcdm]+))?\\b`;
 const PREFIXED_PAGE_PATTERN = new RegExp(`${getWordPattern("pagePrefix")}\\s${PAGE_RANGE}`);
 const SUFFIXED_PAGE_PATTERN = new RegExp(`${PAGE_RANGE}\\s?${getWordPattern("pageSuffix")}`);
@@ -46,8 +50,10 @@ export function parseMetadataLine(line: string): Metadata {
   const position = LOCATION_PATTERN.exec(description) ?? page;
   const range = position ? parseRange(position[1], position[2]) : undefined;
   const location = range && `loc. ${formatRange(range.start, range.end)}`;
+  const kind = KIND_PATTERNS.find(({ pattern }) => pattern.test(description))?.kind;
   return {
-    kind: KIND_PATTERNS.find(({ pattern }) => pattern.test(description))?.kind,
+    // Firmware updates change the wording, but only a highlight has a range.
+    kind: kind ?? (ANY_RANGE_PATTERN.test(description) ? "highlight" : undefined),
     range,
     sourceLocation: page ? `p. ${formatRange(page[1], page[2])}` : location,
     dateText: line.slice(dateStart).trim(),

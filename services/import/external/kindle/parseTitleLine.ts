@@ -3,7 +3,7 @@ import { isUnknownAuthor } from "@/services/import/external/locales";
 const CONJUNCTION_PATTERN = /(?:^|\s)(?:and|und|&)\s/i;
 const NAME_SUFFIX_PATTERN = /^(?:jr|sr|ii|iii|iv|ph\.?d|m\.?d|inc|llc|ltd)\.?$/i;
 
-interface Book {
+export interface Attribution {
   source: string;
   author: string;
 }
@@ -34,7 +34,7 @@ function reorderName(name: string): string {
 }
 
 /** Reads "Title (Author)", where semicolons separate authors. */
-export function parseTitleLine(line: string): Book {
+export function parseTitleLine(line: string): Attribution {
   const authorStart = findAuthorStart(line);
   if (authorStart <= 0) return { source: line, author: "" };
   const names = line

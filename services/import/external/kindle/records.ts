@@ -34,5 +34,5 @@ export function readRecord(lines: string[]): KindleRecord | undefined {
 }
 
 export function isKindleText(text: string): boolean {
-  return splitRecords(text.slice(0, DETECTION_LENGTH)).some(readRecord);
+  return splitRecords(text.slice(0, DETECTION_LENGTH)).some(readRecord) && text.includes(SEPARATOR);
 }

@@ -11,7 +11,10 @@ const TRUE_VALUES = new Set([
   "favorite",
   "starred",
 ]);
-const PAGE_NUMBER_PATTERN = /^(?:\d+(?:[-–]\d+)?|[ivxlc]+)$/;
+const PLAIN_NUMBER_PATTERN = /^(?:\d+(?:[-–]\d+)?|[ivxlc]+)$/;
+// As spreadsheets and data tools write whole numbers: "1,340", "1 340", "12.0".
+const FORMATTED_NUMBER_PATTERN = /^(\d+(?:[,. ]\d{3})*)(?:[.,]00?)?$/;
+const MISSING_VALUE_PATTERN = /^(?:#?n\/a|nan|null|-|#\S+[!?])$/i;
 
 export function isTrueValue(value: string): boolean {
   return value !== "" && TRUE_VALUES.has(value.toLowerCase());
@@ -23,6 +26,7 @@ export function parseAuthor(value: string): string {
 
 export function parseTagNames(value: string): string[] {
   if (value === "") return [];
+  if (!value.includes(",") && !value.includes(";")) return [value];
   return value
     .replaceAll(";", ",")
     .split(",")
@@ -30,9 +34,10 @@ export function parseTagNames(value: string): string[] {
     .filter(Boolean);
 }
 
-/** Labels a bare page number, and leaves a value such as "chapter 3" as it is. */
-export function formatPage(value: string): string {
-  // Data tools write whole numbers as "12.0" in a column that has empty cells.
-  const page = value.endsWith(".0") ? value.slice(0, -2) : value;
-  return PAGE_NUMBER_PATTERN.test(page) ? `p. ${page}` : value;
+/** Puts `prefix` before a bare number or range, and leaves a value such as "Act 3" as it is. */
+export function formatPosition(prefix: "p." | "loc.", value: string): string {
+  if (PLAIN_NUMBER_PATTERN.test(value)) return `${prefix} ${value}`;
+  if (MISSING_VALUE_PATTERN.test(value)) return "";
+  const match = FORMATTED_NUMBER_PATTERN.exec(value.normalize("NFKC"));
+  return match ? `${prefix} ${match[1].replace(/\D/g, "")}` : value;
 }

@@ -1,3 +1,5 @@
+import { normalizeLineEndings } from "@/services/import/external/normalizeFileText";
+
 export type JsonObject = Record<string, unknown>;
 
 export function isJsonObject(value: unknown): value is JsonObject {
@@ -14,7 +16,5 @@ export function convertToCell(value: unknown, separator = ", "): string {
   if (isJsonObject(value))
     return convertToCell(value.name ?? value.title ?? value.text ?? value.body);
   // JSON escapes hide line endings and combining marks from the normalization of the whole file.
-  return String(value ?? "")
-    .replaceAll("\r\n", "\n")
-    .normalize("NFC");
+  return normalizeLineEndings(String(value ?? "")).normalize("NFC");
 }

@@ -4,15 +4,17 @@ import type { ParseOptions, ParseTask } from "@/services/import/external/externa
 import { forEachInBatches } from "@/services/import/external/forEachInBatches";
 import { type Entry, QuoteCollector } from "@/services/import/external/QuoteCollector";
 import {
-  formatPage,
+  formatPosition,
   isTrueValue,
   parseAuthor,
   parseTagNames,
 } from "@/services/import/external/table/cellValues";
 import { createFieldReaders, type FieldReaders } from "@/services/import/external/table/columns";
+import { HeadingQueue } from "@/services/import/external/table/HeadingQueue";
 import { applyReadwiseRules } from "@/services/import/external/table/readwise";
 import type { Table } from "@/services/import/external/table/table";
 
+const TOTALS_PATTERN = /^(?:grand )?totals?:?$/i;
 const EXTRA_CELLS_REASON =
   "Has more cells than there are columns. Put quotation marks around text that contains the separator.";
 
@@ -29,6 +31,10 @@ function hasExtraCells(cells: string[], columnNames: string[]): boolean {
   return cells.length > columnNames.length && !isBlank(cells.slice(columnNames.length));
 }
 
+function isTotalsRow({ author, source, text }: Entry): boolean {
+  return !author && !source && TOTALS_PATTERN.test(text);
+}
+
 function readEntry(cells: string[], number: number, read: FieldReaders): Entry {
   const page = read.page(cells);
   const note = read.note(cells);
@@ -37,7 +43,7 @@ function readEntry(cells: string[], number: number, read: FieldReaders): Entry {
     text: read.text(cells),
     author: parseAuthor(read.author(cells)),
     source: read.source(cells),
-    sourceLocation: page ? formatPage(page) : read.location(cells),
+    sourceLocation: page ? formatPosition("p.", page) : read.location(cells),
     dateText: read.date(cells),
     isFavorite: isTrueValue(read.favorite(cells)),
     tagNames: parseTagNames(read.tags(cells)),
@@ -50,6 +56,7 @@ export function* parseTable(table: Table, options: ParseOptions): ParseTask {
   const read = createFieldReaders(columnNames);
   const dateOrder = resolveDateOrder(rows.map(read.date).filter(Boolean), options.dateOrder);
   const collector = new QuoteCollector(format, dateOrder);
+  const headings = new HeadingQueue(collector);
   // A blank row is layout in a spreadsheet, but in JSON it stands for an unrecognized item.
   const isJson = format === "jsonList" || format === "koreader";
 
@@ -57,17 +64,23 @@ export function* parseTable(table: Table, options: ParseOptions): ParseTask {
     if (!isJson && isHeader(cells, columnNames)) return;
     const entry = readEntry(cells, firstRowNumber + index, read);
     if (format === "goodreads") entry.text = convertHtmlToText(entry.text);
-    const skipReason = format === "readwise" ? applyReadwiseRules(entry, cells, read) : undefined;
+    const kind = format === "readwise" ? applyReadwiseRules(entry, cells, read) : "quote";
 
     if (hasExtraCells(cells, columnNames)) {
       collector.reportInvalid({ number: entry.number }, EXTRA_CELLS_REASON);
-    } else if (skipReason) {
-      collector.reportSkipped(entry, skipReason);
+    } else if (kind === "discard") {
+      collector.reportSkipped(entry, "Discarded in Readwise.");
+    } else if (kind === "heading") {
+      headings.addHeading(entry);
+    } else if (!isJson && isTotalsRow(entry)) {
+      collector.reportSkipped(entry, "A row of totals.");
     } else if (entry.text !== "") {
+      headings.flushHeadings(entry);
       collector.addEntry(entry);
     } else if (isJson || !isBlank(cells)) {
       collector.reportInvalid(entry, "Has no quote text.");
     }
   });
+  headings.flushHeadings();
   return collector.file;
 }

@@ -9,8 +9,9 @@ import {
 import type { Table } from "@/services/import/external/table/table";
 import { ImportFileError } from "@/services/import/ImportFileError";
 
-const DELIMITERS = [",", ";", "\t", "|"];
+const DELIMITERS = [",", ";", "\t"];
 const MAX_HEADER_LINE_COUNT = 50;
+const MAX_HEADER_COLUMN_COUNT = 500;
 
 interface Header {
   lineIndex: number;
@@ -43,7 +44,11 @@ function createMissingHeaderError(candidates: Header[]): ImportFileError {
 
 function findHeader(lines: string[]): Header {
   const candidates = lines.flatMap((line, lineIndex) =>
-    DELIMITERS.map((delimiter) => ({ lineIndex, delimiter, names: line.split(delimiter) })),
+    DELIMITERS.map((delimiter) => ({
+      lineIndex,
+      delimiter,
+      names: line.split(delimiter, MAX_HEADER_COLUMN_COUNT),
+    })),
   );
   const [header] = candidates
     .filter(({ names }) => names.some((name) => isColumnOf("text", name)))

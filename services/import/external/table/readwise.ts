@@ -1,5 +1,5 @@
 import type { Entry } from "@/services/import/external/QuoteCollector";
-import { formatPage, parseTagNames } from "@/services/import/external/table/cellValues";
+import { formatPosition, parseTagNames } from "@/services/import/external/table/cellValues";
 import type { FieldReaders } from "@/services/import/external/table/columns";
 
 // A note can start with commands: ".h2" marks a heading, and ".hope" adds a tag.
@@ -23,12 +23,12 @@ function formatLocation(location: string, locationType: string): string {
   if (location === "" || location === "0") return "";
   switch (locationType.toLowerCase()) {
     case "page":
-      return formatPage(location);
+      return formatPosition("p.", location);
     case "location":
-      return `loc. ${location}`;
+      return formatPosition("loc.", location);
     case "time_offset":
       return Number.isInteger(Number(location)) ? formatSeconds(Number(location)) : location;
-    // These are sort keys, which name no place that a reader could look up.
+    // These are sort keys, which a reader cannot look up.
     case "order":
     case "offset":
       return "";
@@ -46,12 +46,12 @@ function extractCommands(entry: Entry): string[] {
   return parseTagNames(commands.replace(/(?:^|\s)\.+/g, ","));
 }
 
-/** Updates `entry` with Readwise's meaning of its row. Returns the reason to skip it, if any. */
+/** Updates `entry` with Readwise's meaning of its row. Returns the kind of the row. */
 export function applyReadwiseRules(
   entry: Entry,
   cells: string[],
   read: FieldReaders,
-): string | undefined {
+): "quote" | "heading" | "discard" {
   const commands = extractCommands(entry);
   // An export already lists the commands' tags, under their current names.
   const newNames = entry.tagNames.length > 0 ? commands.filter(isStateTag) : commands;
@@ -66,7 +66,6 @@ export function applyReadwiseRules(
     entry.sourceLocation = formatLocation(read.location(cells), read.locationType(cells));
   }
 
-  if (states.includes("discard")) return "Discarded in Readwise.";
-  if (states.some((state) => HEADING_PATTERN.test(state))) return "A chapter heading.";
-  return undefined;
+  if (states.includes("discard")) return "discard";
+  return states.some((state) => HEADING_PATTERN.test(state)) ? "heading" : "quote";
 }
