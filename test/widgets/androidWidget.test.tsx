@@ -79,7 +79,7 @@ it("draws a light and a dark variant", async () => {
 
 it("cuts long text at a word", async () => {
   const { texts } = await renderWidget({ text: LONG_TEXT });
-  expect(texts[0]).toMatch(/ wished to live…$/);
+  expect(texts[0]).toMatch(/ because I wished to…$/);
 });
 
 it("redraws when the timeline cannot be stored", async () => {

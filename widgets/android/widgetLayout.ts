@@ -14,8 +14,8 @@ const COMPACT_HEIGHT = 140;
 // Metrics of Literata, as fractions of the font size.
 const CHARACTER_WIDTH_RATIO = 0.5;
 const FONT_PADDING_RATIO = 0.25;
-/** The average number of characters that wrapping leaves unused on a line. */
-const WRAP_LOSS = 3;
+/** Characters reserved on each line for the space that wrapping leaves unused. */
+const WRAP_LOSS = 4;
 
 export interface WidgetSize {
   width: number;

@@ -29,9 +29,10 @@ export function QuoteWidget(props: QuoteWidgetProps, environment: WidgetEnvironm
   const isLarge = family === "systemLarge";
   const homeScreenTextStyle = isLarge ? "title2" : "body";
   // The Lock Screen and a tinted Home Screen draw light content on a dark background.
-  const isDark =
-    environment.colorScheme === "dark" || environment.widgetRenderingMode !== "fullColor";
-  const colors = isDark ? props.darkColors : props.lightColors;
+  const renderingMode = environment.widgetRenderingMode;
+  const isTinted = renderingMode === "vibrant" || renderingMode === "accented";
+  const colors =
+    isTinted || environment.colorScheme === "dark" ? props.darkColors : props.lightColors;
 
   const modifiers = [
     containerBackground(isLockScreen ? "clear" : colors.surface, "widget"),
