@@ -21,9 +21,18 @@ export function calculateCosineSimilarity(left: QuantizedVector, right: Quantize
 }
 
 function calculateDotProduct(left: Int8Array, right: Int8Array): number {
-  // Without a JIT, each read of a typed array's `length` is a getter call.
   const { length } = left;
+  const unrolledLength = length - (length % 4);
   let sum = 0;
-  for (let index = 0; index < length; index++) sum += left[index] * right[index];
+  let index = 0;
+  // Unrolled, because the loop's own instructions are a large part of the cost without a JIT.
+  for (; index < unrolledLength; index += 4) {
+    sum +=
+      left[index] * right[index] +
+      left[index + 1] * right[index + 1] +
+      left[index + 2] * right[index + 2] +
+      left[index + 3] * right[index + 3];
+  }
+  for (; index < length; index++) sum += left[index] * right[index];
   return sum;
 }

@@ -18,3 +18,7 @@ it("preserves the cosine similarity of 512 dimensions to three decimals", () => 
   const similarity = calculateCosineSimilarity(quantizeVector(left)!, quantizeVector(right)!);
   expect(similarity).toBeCloseTo(expectedSimilarity, 3);
 });
+
+it("includes every dimension when their count is not a multiple of 4", () => {
+  expect(quantizeVector(Array(9).fill(1))?.norm).toBe(3 * 127);
+});
