@@ -1,6 +1,6 @@
 import { generateInterpretation } from "@/services/interpretation/interpretations";
 import { isInterpretationOutdated } from "@/services/interpretation/interpretationSource";
-import { deleteReflection, restoreReflections } from "@/services/journal/operations/deletion";
+import { deleteReflection, restoreTombstones } from "@/services/journal/operations/deletion";
 import { setFavorite } from "@/services/journal/operations/quotes";
 import { addReflection, updateReflection } from "@/services/journal/operations/reflections";
 import { addTagToQuotes } from "@/services/journal/operations/tags";
@@ -33,7 +33,7 @@ const CHANGES = {
   "a reflection deletion": (journal) => deleteReflection(journal, reflection.id),
   "an undone reflection deletion": async (journal) => {
     await deleteReflection(journal, reflection.id);
-    await restoreReflections(journal, [reflection.id]);
+    await restoreTombstones(journal, [{ type: "reflection", data: reflection }]);
   },
   "a late pull of an old reflection": (journal) => {
     const data = createReflection({ quoteId, updatedAt: "2026-06-01T00:00:00.000Z" });
