@@ -97,8 +97,20 @@ function orderVersions<Data extends Quote | Reflection | Tag>(
   left: Data,
   right: Data,
 ): { later: Data; earlier: Data } {
-  const order = compareStrings(left.updatedAt, right.updatedAt) || compareContent(left, right);
+  const order =
+    compareStrings(left.updatedAt, right.updatedAt) ||
+    compareContent(left, right) ||
+    compareLastEditIds(left, right);
   return order >= 0 ? { later: left, earlier: right } : { later: right, earlier: left };
+}
+
+/** Decides between versions of equal content, so that every device keeps the same id last. */
+function compareLastEditIds(
+  left: Quote | Reflection | Tag,
+  right: Quote | Reflection | Tag,
+): number {
+  if (!("editIds" in left && "editIds" in right)) return 0;
+  return compareStrings(getLastEditId(left), getLastEditId(right));
 }
 
 /** An interpretation never changes: a marker wins over a tombstone, and that over a live one. */
