@@ -5,13 +5,12 @@ import type { StoredRecord } from "@/types/records";
 import { CloudStoreError } from "./CloudStoreError";
 import { decodeNewRecords, mergeCloudRecords } from "./mergeCloudRecords";
 import { createPushBatches } from "./pushBatches";
-import { filterStoredRecords } from "./storedRecords";
 import type { SyncContext } from "./syncContext";
 
 /** Sends every dirty record once. Returns true when a record was saved or a conflict was merged. */
 export async function pushChanges(context: SyncContext): Promise<boolean> {
   const { journal, connection } = context;
-  const dirtyRecords = filterStoredRecords(journal.records, ({ isDirty }) => isDirty);
+  const dirtyRecords = context.listPendingRecords().filter(({ isDirty }) => isDirty);
   const markers = dirtyRecords.filter(({ data }) => isDeletionMarker(data));
   const others = dirtyRecords.filter(({ data }) => !isDeletionMarker(data));
   const steps = [

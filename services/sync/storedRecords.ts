@@ -4,15 +4,9 @@ import { parseRecordKey } from "./cloudPayload";
 
 const RECORD_TYPES: RecordType[] = ["quote", "tag", "reflection", "interpretation"];
 
-export function filterStoredRecords(
-  records: JournalRecords,
-  predicate: (record: StoredRecord) => boolean,
-): StoredRecord[] {
-  return RECORD_TYPES.flatMap((type) => records.listStored(type).filter(predicate));
-}
-
 export function listStoredRecords(records: JournalRecords): StoredRecord[] {
-  return RECORD_TYPES.flatMap((type) => records.listStored(type));
+  const [firstTable, ...otherTables] = RECORD_TYPES.map((type) => records.listStored(type));
+  return firstTable.concat(...otherTables);
 }
 
 export function findStoredRecord(records: JournalRecords, key: string): StoredRecord | undefined {

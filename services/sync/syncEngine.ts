@@ -5,6 +5,7 @@ import type { KeyValueStorage } from "@/types/storage";
 import { loadCheckpointStore } from "./checkpoint";
 import { openConnection } from "./cloudConnection";
 import { CloudStoreError, type CloudErrorCode } from "./CloudStoreError";
+import { trackPendingRecords } from "./pendingRecords";
 import { purgeExpiredTombstones } from "./purgeTombstones";
 import { resetSyncState, syncJournal } from "./syncJournal";
 import { getFailureStatus, type SyncStatus } from "./syncStatus";
@@ -45,6 +46,7 @@ export function createSyncEngine(services: SyncServices): SyncEngine {
     isSyncing: false,
     hasUnreadableRecords: false,
   }));
+  const listPendingRecords = trackPendingRecords(journal);
   const enqueueTask = createTaskQueue();
   let queuedRun: Promise<void> | undefined;
   let retry: { code: CloudErrorCode; timer: ReturnType<typeof setTimeout> } | undefined;
@@ -73,14 +75,16 @@ export function createSyncEngine(services: SyncServices): SyncEngine {
   async function attemptSync({ hasConsent }: { hasConsent: boolean }): Promise<void> {
     const checkpointStore = await loadCheckpointStore(storage);
     const hasSynced = checkpointStore.getCheckpoint().accountId !== undefined;
-    if (!hasSynced || !isEnabled()) await purgeExpiredTombstones(journal, "all");
+    if (!hasSynced || !isEnabled()) {
+      await purgeExpiredTombstones({ journal, listPendingRecords }, "all");
+    }
 
     if (!isEnabled()) return;
     if (!(await networkMonitor.isOnline())) throw new CloudStoreError("offline");
     if (retry) throw new CloudStoreError(retry.code);
 
     const connection = await openConnection(cloudStore, () => isStopped || !isEnabled());
-    const context = { journal, connection, checkpointStore, appVersion };
+    const context = { journal, listPendingRecords, connection, checkpointStore, appVersion };
     if (hasConsent) await resetSyncState(context);
     await syncJournal(context);
     await settings.updateSettings({ lastSyncAt: getNow().toISOString() });

@@ -47,7 +47,7 @@ async function exchangeChanges(context: SyncContext): Promise<void> {
   await pullChanges(context);
   await pullSkippedRecords(context);
   for (let pushCount = 0; pushCount < MAX_PUSH_COUNT; pushCount++) {
-    await purgeExpiredTombstones(context.journal, "synced");
+    await purgeExpiredTombstones(context, "synced");
     if (!(await pushChanges(context))) return;
     // Moves the cursor past this device's own writes, so that the next run has none to pull.
     await pullChanges(context);
