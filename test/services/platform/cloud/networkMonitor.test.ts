@@ -1,0 +1,44 @@
+import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
+import { networkMonitor } from "@/services/platform/cloud/networkMonitor";
+
+jest.mock("expo-network", () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
+
+function subscribeToMonitor() {
+  const remove = jest.fn();
+  const listener = jest.fn();
+  jest.mocked(addNetworkStateListener).mockReturnValue({ remove });
+  const unsubscribe = networkMonitor.subscribe(listener);
+  const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+  return { listener, remove, unsubscribe, emitState };
+}
+
+it.each([
+  [{ isConnected: false }, false],
+  [{ isConnected: true, isInternetReachable: false }, true],
+  [{}, true],
+])("maps the network state %j to isOnline %s", async (state, expected) => {
+  jest.mocked(getNetworkStateAsync).mockResolvedValue(state);
+  expect(await networkMonitor.isOnline()).toBe(expected);
+});
+
+it("reports each distinct state once", () => {
+  const { listener, emitState } = subscribeToMonitor();
+  for (const isConnected of [false, true, true]) emitState({ isConnected });
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+it("reports when the internet becomes reachable on the same network", () => {
+  const { listener, emitState } = subscribeToMonitor();
+  emitState({ isConnected: true, isInternetReachable: false });
+  emitState({ isConnected: true, isInternetReachable: true });
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
+it("removes the native listener on unsubscribe", () => {
+  const { remove, unsubscribe } = subscribeToMonitor();
+  unsubscribe();
+  expect(remove).toHaveBeenCalledTimes(1);
+});
