@@ -3,7 +3,7 @@ import { collapseWhitespace } from "@/services/text/normalizeText";
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/;
 // CommonMark, then extensions: entities, highlights, comments and automatic links.
 const INLINE_SYNTAX_PATTERN = /[\\`*_[\]<>#|~$^]|&(?=#?\w+;)|=(?==)|%(?=%)|:(?=\/\/)/g;
-const WWW_PREFIX_PATTERN = /\b(www)\./gi;
+const WWW_PREFIX_PATTERN = /(www)\./gi;
 const BLOCK_MARKER_PATTERN = /^[-+=:]/;
 const LIST_NUMBER_PATTERN = /^(\d+)([.)])(?=\s|$)/;
 const INDENT_PATTERN = /^[ \t]+/;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MAX_REFLECTION_LENGTH } from "@/constants/limits";
 import { deriveId } from "@/services/journal/deriveId";
-import { idSchema, makeOptional } from "@/services/journal/schemas/fields";
+import { idSchema, makeOptional, timestampSchema } from "@/services/journal/schemas/fields";
 import { interpretationSchema } from "@/services/journal/schemas/interpretation";
 import { quoteSchema } from "@/services/journal/schemas/quote";
 import { reflectionSchema } from "@/services/journal/schemas/reflection";
@@ -10,7 +10,9 @@ import { splitText } from "@/services/text/splitText";
 import type { JournalRecord, RecordType, Reflection } from "@/types/records";
 import { createNoteReflections } from "../noteReflections";
 
-export interface ParsedRecord {
+const COMPACT_OFFSET_PATTERN = /([+-]\d\d)(\d\d)$/;
+
+interface ParsedRecord {
   record: JournalRecord;
   /** The reflections that a quote's legacy `notes` field becomes. */
   noteReflections?: Reflection[];
@@ -21,20 +23,37 @@ function addDefault<Output>(schema: z.ZodType<Output>, defaultValue: Output): z.
   return makeOptional(schema).transform((value) => value ?? defaultValue);
 }
 
+/** Rewrites "2027-01-09 12:00:00-0500", as databases and scripts print it, in RFC 3339 form. */
+function normalizeTimestamp(value: unknown): unknown {
+  if (typeof value !== "string") return value;
+  return value.replace(" ", "T").replace(COMPACT_OFFSET_PATTERN, "$1:$2");
+}
+
+const backupTimestampSchema = z.preprocess(normalizeTimestamp, timestampSchema);
+const timestampFields = { createdAt: backupTimestampSchema, updatedAt: backupTimestampSchema };
+const keywordSchema = z.string().trim().toLowerCase();
 const idListSchema = addDefault(z.array(idSchema), []);
 
 // Older and hand-edited files lack some of the fields that a stored record must have.
 const backupQuoteSchema = quoteSchema.extend({
+  ...timestampFields,
   isFavorite: addDefault(quoteSchema.shape.isFavorite, false),
-  captureMethod: addDefault(quoteSchema.shape.captureMethod, "typed"),
-  revisitCount: addDefault(quoteSchema.shape.revisitCount, 0),
+  captureMethod: addDefault(keywordSchema.pipe(quoteSchema.shape.captureMethod), "typed"),
+  lastRevisitedAt: makeOptional(backupTimestampSchema),
+  revisitCount: addDefault(z.coerce.number().pipe(quoteSchema.shape.revisitCount), 0),
   tagIds: idListSchema,
   editIds: idListSchema,
   notes: addDefault(z.union([z.string(), z.array(z.string())]), []),
 });
 const backupReflectionSchema = reflectionSchema.extend({
+  ...timestampFields,
   origin: addDefault(reflectionSchema.shape.origin, "user"),
   editIds: idListSchema,
+});
+const backupTagSchema = tagSchema.extend(timestampFields);
+const backupInterpretationSchema = interpretationSchema.extend({
+  createdAt: backupTimestampSchema,
+  sourceUpdatedAt: backupTimestampSchema,
 });
 
 export const BACKUP_SCHEMAS: Record<RecordType, z.ZodType<ParsedRecord>> = {
@@ -47,8 +66,8 @@ export const BACKUP_SCHEMAS: Record<RecordType, z.ZodType<ParsedRecord>> = {
     const data = { ...reflection, editIds: ensureEditIds(reflection, reflection.body) };
     return { record: { type: "reflection", data } };
   }),
-  tag: tagSchema.transform((data): ParsedRecord => ({ record: { type: "tag", data } })),
-  interpretation: interpretationSchema.transform((data): ParsedRecord => ({
+  tag: backupTagSchema.transform((data): ParsedRecord => ({ record: { type: "tag", data } })),
+  interpretation: backupInterpretationSchema.transform((data): ParsedRecord => ({
     record: { type: "interpretation", data },
   })),
 };

@@ -1,4 +1,3 @@
-import { millisecondsInDay } from "date-fns/constants";
 import type { JournalWriter } from "@/services/journal/journal";
 import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { wrapRecords } from "@/services/journal/recordVersions";
@@ -11,6 +10,7 @@ import { createInitialSummary, type ImportPlan } from "../importResults";
 import { createNoteReflections } from "../noteReflections";
 import { type ProgressListener, scaleProgress } from "../progress";
 import { deriveContentId } from "./contentId";
+import { findStartTime, getCreatedAt } from "./entryDates";
 import { addContentId, mergeEntry } from "./mergeEntry";
 import { QuoteMatcher } from "./QuoteMatcher";
 import { TagResolver } from "./TagResolver";
@@ -64,8 +64,7 @@ export async function planExternalImport(
     ([contentId, entry], index) => {
       const match = matcher.matchEntry(contentId, entry);
       if (match) return planStoredQuote(changedQuotes.get(match.id) ?? match, contentId, entry);
-      // Library lists the newest quote first, so this shows undated entries in file order.
-      const createdAt = entry.createdAt ?? new Date(startTime - index).toISOString();
+      const createdAt = getCreatedAt(entry, index, startTime);
       const tagIds = tagResolver.resolveIds(entry.tagNames);
       planNewQuote(createQuote(contentId, entry, tagIds, createdAt), entry);
     },
@@ -95,25 +94,6 @@ function combineEntries(first: ExternalQuote, second: ExternalQuote): ExternalQu
     tagNames: [...new Set([...first.tagNames, ...second.tagNames])],
     reflectionBodies: [...new Set([...first.reflectionBodies, ...second.reflectionBodies])],
   };
-}
-
-/**
- * Returns the time from which undated entries count back. An import that is repeated within a day
- * reuses the earlier time, so that the file's order survives an interruption.
- */
-function findStartTime(
-  records: JournalRecords,
-  entries: Map<string, ExternalQuote>,
-  now: Date,
-): number {
-  const contentIds = [...entries.keys()];
-  const index = contentIds.findIndex((id) => {
-    const quote = records.getLiveQuote(id);
-    if (!quote || entries.get(id)?.createdAt) return false;
-    return now.getTime() - Date.parse(quote.createdAt) < millisecondsInDay;
-  });
-  const quote = records.getLiveQuote(contentIds[index]);
-  return quote ? Math.min(Date.parse(quote.createdAt) + index, now.getTime()) : now.getTime();
 }
 
 function createQuote(id: string, entry: ExternalQuote, tagIds: string[], createdAt: string): Quote {
