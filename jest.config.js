@@ -1,7 +1,11 @@
 // A time zone behind UTC exposes code that confuses the local day with the UTC day.
 process.env.TZ = "America/New_York";
 
-const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+const moduleNameMapper = {
+  "^@/(.*)$": "<rootDir>/$1",
+  // Under React Native's export conditions, uuid resolves to an ES module that Jest cannot load.
+  "^uuid$": require.resolve("uuid"),
+};
 
 module.exports = {
   testTimeout: 60_000,

@@ -1,20 +1,15 @@
+import { hashText } from "@/services/text/hashText";
 import type { RecordType, StoredRecord } from "@/types/records";
 import { BUCKET_KEYS } from "./storageKeys";
 import { parseValue, serializeValue } from "./storedValue";
 
 const MAX_BUCKET_BYTES = 1_000_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
 const RECORD_TYPES = new Set<RecordType>(["quote", "tag", "reflection", "interpretation"]);
 
 /** The 32-bit FNV-1a hash of `id`, modulo the bucket count. Part of the storage format. */
 export function getBucketIndex(id: string): number {
-  let hash = FNV_OFFSET_BASIS;
-  for (let index = 0; index < id.length; index++) {
-    hash = Math.imul(hash ^ id.charCodeAt(index), FNV_PRIME);
-  }
-  return (hash >>> 0) % BUCKET_KEYS.length;
+  return hashText(id) % BUCKET_KEYS.length;
 }
 
 /** Throws instead of returning a value that is too large for Android to read back. */

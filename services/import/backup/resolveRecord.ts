@@ -1,3 +1,4 @@
+import { renewInterpretationId } from "@/services/interpretation/interpretationId";
 import { getLastEditId } from "@/services/journal/conflictReflection";
 import { getRecordText } from "@/services/journal/deletionMarker";
 import type { JournalWriter } from "@/services/journal/journal";
@@ -44,7 +45,7 @@ export function resolveInterpretation(writer: JournalWriter, data: AIInterpretat
   if (isPresent) return { outcome: "present", record: { type: "interpretation", data } };
 
   // The tombstone would win every merge against a record with its id.
-  const id = stored ? writer.generateId() : data.id;
+  const id = stored ? renewInterpretationId(data.id, writer.generateId()) : data.id;
   return { outcome: "added", record: { type: "interpretation", data: { ...data, id } } };
 }
 

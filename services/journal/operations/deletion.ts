@@ -1,3 +1,4 @@
+import { renewInterpretationId } from "@/services/interpretation/interpretationId";
 import type { JournalRecord, Quote } from "@/types/records";
 import { createDeletionMarker, isRestorable } from "../deletionMarker";
 import type { Journal, JournalWriter } from "../journal";
@@ -103,5 +104,12 @@ function listChildTombstones(records: JournalRecords): ChildRecord[] {
 function restoreChildRecord(writer: JournalWriter, { type, data }: ChildRecord): ChildRecord {
   if (type === "reflection") return { type, data: applyEdit(data, {}, writer) };
   // An interpretation's tombstone wins every merge, so the restored one needs a new id.
-  return { type, data: { ...data, id: writer.generateId(), deletedAt: undefined } };
+  return {
+    type,
+    data: {
+      ...data,
+      id: renewInterpretationId(data.id, writer.generateId()),
+      deletedAt: undefined,
+    },
+  };
 }
