@@ -1,6 +1,6 @@
 import { AppRegistry, NativeModules, PixelRatio } from "react-native";
 import { DARK_PALETTE, LIGHT_PALETTE } from "@/constants/palettes";
-import { registerWidgetHost } from "@/services/platform/widget/widgetHost.android";
+import { registerAndroidWidgetHost } from "@/services/platform/widget/androidWidgetHost";
 import { yieldToEventLoop } from "@/services/yieldToEventLoop";
 import { MemoryStorage } from "@/test/memoryStorage";
 import type { TimelineEntry } from "@/types/widget";
@@ -35,7 +35,7 @@ async function readDrawnWidget() {
 }
 
 function registerHost(storage = new MemoryStorage(), nowMs = 0) {
-  return registerWidgetHost({ storage, getNow: () => new Date(nowMs) });
+  return registerAndroidWidgetHost({ storage, getNow: () => new Date(nowMs) });
 }
 
 async function renderWidget(entry: Partial<TimelineEntry> = {}) {

@@ -4,7 +4,7 @@ import * as modifiers from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment } from "expo-widgets";
 import { jsx } from "react/jsx-runtime";
 import { DARK_PALETTE, LIGHT_PALETTE } from "@/constants/palettes";
-import { registerWidgetHost } from "@/services/platform/widget/widgetHost.ios";
+import { registerWidgetHost } from "@/services/platform/widget/widgetHost";
 import type { TimelineEntry } from "@/types/widget";
 import { createTimelineEntry, LONG_TEXT } from "./timelineEntry";
 

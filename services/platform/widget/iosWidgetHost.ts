@@ -5,7 +5,7 @@ import { createQuoteWidgetProps } from "@/widgets/ios/quoteWidgetProps";
 import { WIDGET_NAME } from "@/widgets/widgetContent";
 
 /** WidgetKit stores the timeline and advances it without running the app. */
-export function registerWidgetHost(): WidgetHost {
+export function registerIosWidgetHost(): WidgetHost {
   const widget = createWidget(WIDGET_NAME, QuoteWidget);
   return {
     async publishTimeline(entries) {

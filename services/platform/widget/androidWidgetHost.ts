@@ -9,7 +9,7 @@ import type { WidgetHostServices } from "./widgetHost";
 const TIMELINE_KEY = "keepline:widget:timeline";
 
 /** Android has no timelines: a periodic headless task draws the current stored entry. */
-export function registerWidgetHost({ storage, getNow }: WidgetHostServices): WidgetHost {
+export function registerAndroidWidgetHost({ storage, getNow }: WidgetHostServices): WidgetHost {
   registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
     const entries = (await readValue<TimelineEntry[]>(storage, TIMELINE_KEY)) ?? [];
     renderWidget(renderQuoteWidget(findCurrentEntry(entries, getNow()), widgetInfo));
