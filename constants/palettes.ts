@@ -5,6 +5,7 @@ export const LIGHT_PALETTE = {
   headerBackground: "#D6E8F3",
   text: "#22302A",
   textSecondary: "#515D55",
+  placeholder: "#6C766E",
   primary: "#2F4F3A",
   onPrimary: "#FFFDF7",
   border: "#E4DAC5",
@@ -20,6 +21,8 @@ export const LIGHT_PALETTE = {
   gradientEnd: "#D3E2EC",
   track: "#22302A12",
   switchTrack: "#8C948D",
+  switchTrackOn: "#2F4F3A",
+  switchThumb: "#FFFDF7",
   scrim: "#151A1866",
   shadow: "#4A3B1F1F",
 } as const;
@@ -34,6 +37,7 @@ export const DARK_PALETTE: Palette = {
   headerBackground: "#1C2B34",
   text: "#EFE9DA",
   textSecondary: "#B0BAB1",
+  placeholder: "#A8B2A9",
   primary: "#B5D2A5",
   onPrimary: "#15221A",
   border: "#333D38",
@@ -48,7 +52,16 @@ export const DARK_PALETTE: Palette = {
   gradientStart: "#1B261E",
   gradientEnd: "#1A2730",
   track: "#0000004D",
-  switchTrack: "#6B7670",
+  switchTrack: "#4A5650",
+  switchTrackOn: "#7FA56D",
+  switchThumb: "#EFE9DA",
   scrim: "#00000099",
   shadow: "#00000059",
 };
+
+/** Drawn over the user's image, so they must show on light and dark pictures in either theme. */
+export const SCAN_OVERLAY_COLORS = {
+  border: "#8A8574",
+  selectedBorder: "#C4861A",
+  selectedFill: "#F3C53F52",
+} as const;

@@ -32,3 +32,12 @@ export interface Draft<Values> {
   /** The values with which the editor first opened. Changes are measured against them. */
   baseValues: Values;
 }
+
+/** Text from the clipboard, a scan or another app. */
+export interface CapturedQuote {
+  text: string;
+  author?: string;
+  source?: string;
+  sourceLocation?: string;
+  captureMethod: CaptureMethod;
+}

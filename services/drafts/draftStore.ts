@@ -5,6 +5,7 @@ import type { Draft } from "@/types/forms";
 import type { KeyValueStorage } from "@/types/storage";
 
 export interface DraftStore {
+  listKeys(): string[];
   getDraft<Values>(key: string): Draft<Values> | undefined;
   /** Stores `draft` under `key`, or removes the key when `draft` is undefined. Never rejects. */
   setDraft<Values>(key: string, draft: Draft<Values> | undefined): Promise<void>;
@@ -15,6 +16,7 @@ export async function loadDraftStore(storage: KeyValueStorage): Promise<DraftSto
   const enqueueTask = createTaskQueue();
 
   return {
+    listKeys: () => Object.keys(drafts).filter((key) => drafts[key] !== undefined),
     getDraft: <Values>(key: string) => drafts[key] as Draft<Values> | undefined,
     async setDraft(key, draft) {
       if (drafts[key] === draft) return;

@@ -35,11 +35,14 @@ async function consumePickedFile(file: File): Promise<string> {
   return text;
 }
 
-async function shareFile({ name, content, mimeType }: SharedFile): Promise<void> {
+export async function shareFile(
+  { name, content, mimeType }: SharedFile,
+  encoding: "utf8" | "base64" = "utf8",
+): Promise<void> {
   deleteExpiredExports();
   const file = new File(getExportDirectory(), name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(content);
+  file.write(content, { encoding });
 
   // On iPad the share sheet is a popover, which points at `anchor`.
   const { width, height } = Dimensions.get("window");

@@ -1,3 +1,4 @@
+import { countOccurrences } from "@/services/countOccurrences";
 import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { compareStrings } from "@/services/text/compareStrings";
 import { normalizeText } from "@/services/text/normalizeText";
@@ -13,7 +14,7 @@ export function listSourceFacets(records: JournalRecords): Facet[] {
 
 /** Includes tags that no quote has. */
 export function listTagFacets(records: JournalRecords): Facet[] {
-  const counts = countNames(
+  const counts = countOccurrences(
     records.listLiveQuotes().flatMap(({ tagIds }) => records.getTagNames(tagIds)),
   );
   return records
@@ -31,19 +32,18 @@ export function searchFacets(facets: Facet[], searchText: string): Facet[] {
   return facets.filter(({ searchKey }) => searchKey.includes(term));
 }
 
-/** Returns the names in which a word starts with `input`, except a name equal to `input`. */
+/** Returns the names in which a word starts with `input`. */
 export function suggestNames(facets: Facet[], input: string): string[] {
   const term = normalizeText(input).trim();
   return facets
     .filter(({ searchKey }) => searchKey.startsWith(term) || searchKey.includes(` ${term}`))
-    .map(({ name }) => name)
-    .filter((name) => name !== input);
+    .map(({ name }) => name);
 }
 
 /** Spellings that differ only in case or accents count as one name. */
 function listNameFacets(records: JournalRecords, field: "author" | "source"): Facet[] {
   const facetsByKey = new Map<string, Facet>();
-  const counts = countNames(records.listLiveQuotes().map((quote) => quote[field] ?? ""));
+  const counts = countOccurrences(records.listLiveQuotes().map((quote) => quote[field] ?? ""));
   counts.delete("");
   for (const [name, quoteCount] of counts) {
     const searchKey = normalizeText(name);
@@ -53,12 +53,6 @@ function listNameFacets(records: JournalRecords, field: "author" | "source"): Fa
     facetsByKey.set(searchKey, facet);
   }
   return [...facetsByKey.values()].sort(compareFacets);
-}
-
-function countNames(names: string[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const name of names) counts.set(name, (counts.get(name) ?? 0) + 1);
-  return counts;
 }
 
 /** The most used first, then by name. */

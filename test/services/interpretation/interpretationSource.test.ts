@@ -1,6 +1,10 @@
 import { generateInterpretation } from "@/services/interpretation/interpretations";
 import { isInterpretationOutdated } from "@/services/interpretation/interpretationSource";
-import { deleteReflection, restoreTombstones } from "@/services/journal/operations/deletion";
+import {
+  deleteQuotes,
+  deleteReflection,
+  restoreTombstones,
+} from "@/services/journal/operations/deletion";
 import { setFavorite } from "@/services/journal/operations/quotes";
 import { addReflection, updateReflection } from "@/services/journal/operations/reflections";
 import { addTagToQuotes } from "@/services/journal/operations/tags";
@@ -35,6 +39,8 @@ const CHANGES = {
     await deleteReflection(journal, reflection.id);
     await restoreTombstones(journal, [{ type: "reflection", data: reflection }]);
   },
+  "an undone quote deletion": async (journal) =>
+    restoreTombstones(journal, await deleteQuotes(journal, [quoteId])),
   "a late pull of an old reflection": (journal) => {
     const data = createReflection({ quoteId, updatedAt: "2026-06-01T00:00:00.000Z" });
     return journal.runWrite(({ writeRecords }) =>
@@ -72,13 +78,16 @@ describe("a generated summary", () => {
     expect(await isOutdatedAfter(journal, change)).toBe(true);
   });
 
-  it.each(["a view", "a favorite", "a new tag", "an undone reflection deletion"])(
-    "is current after %s",
-    async (change) => {
-      const { journal } = await createJournalWithGenerated("summary");
-      expect(await isOutdatedAfter(journal, change)).toBe(false);
-    },
-  );
+  it.each([
+    "a view",
+    "a favorite",
+    "a new tag",
+    "an undone reflection deletion",
+    "an undone quote deletion",
+  ])("is current after %s", async (change) => {
+    const { journal } = await createJournalWithGenerated("summary");
+    expect(await isOutdatedAfter(journal, change)).toBe(false);
+  });
 
   it("is current after a relaunch", async () => {
     const { reloadRecords } = await createJournalWithGenerated("summary");

@@ -1,0 +1,25 @@
+import { getTagNameError } from "@/services/journal/schemas/tag";
+import { getTagKey } from "@/services/journal/tagGroups";
+import type { QuoteFormValues } from "@/types/forms";
+
+type TagInputState = Pick<QuoteFormValues, "tagNames" | "pendingTagName">;
+
+/**
+ * Turns each name that a comma ends into a chip. An invalid name stays in the input with
+ * everything after it, so that the user can correct it.
+ */
+export function parseTagInput(tagNames: string[], input: string): TagInputState {
+  const names = [...tagNames];
+  const parts = input.split(",");
+  while (parts.length > 1) {
+    const name = parts[0].trim();
+    if (name && getTagNameError(name)) break;
+    if (name && !hasTagName(names, name)) names.push(name);
+    parts.shift();
+  }
+  return { tagNames: names, pendingTagName: parts.join(",").trimStart() };
+}
+
+function hasTagName(tagNames: string[], name: string): boolean {
+  return tagNames.map(getTagKey).includes(getTagKey(name));
+}
