@@ -1,0 +1,38 @@
+import { ActionSheetProvider } from "@expo/react-native-action-sheet";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
+import { SessionContext } from "@/context/SessionContext";
+import { ToastProvider } from "@/context/ToastContext";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { useServices } from "@/hooks/useServices";
+import { getEditorRoute } from "@/services/drafts/draftKey";
+import { type Session, startSession } from "@/services/session";
+import { RootStack } from "./RootStack";
+
+export function SessionRoot({
+  session,
+  children,
+}: PropsWithChildren<{ session: Session }>): ReactNode {
+  const services = useServices();
+  const { isDark, palette } = useTheme();
+  useEffect(() => startSession(services, session), [services, session]);
+
+  const colors = { ...DefaultTheme.colors, background: palette.background };
+  // An editor that was open when the app was killed opens again, with its draft.
+  const routes = [{ name: "Tabs" }, ...session.drafts.listKeys().map(getEditorRoute)];
+  return (
+    <SessionContext value={session}>
+      <ToastProvider>
+        <ActionSheetProvider>
+          <NavigationContainer
+            theme={{ ...DefaultTheme, dark: isDark, colors }}
+            initialState={{ routes }}
+          >
+            <RootStack />
+            {children}
+          </NavigationContainer>
+        </ActionSheetProvider>
+      </ToastProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,81 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { PILL_RADIUS } from "@/constants/layout";
+import { MAX_COMPACT_FONT_SCALE } from "@/constants/typography";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { useSession } from "@/hooks/useSession";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+
+// Add opens the editor above the tabs, so that Save returns to the previous screen.
+const TABS = [
+  { label: "Today", icon: "white-balance-sunny", routeName: "Today" },
+  { label: "Library", icon: "bookshelf", routeName: "Library" },
+  { label: "Add", icon: "plus-circle-outline", routeName: "QuoteEditor" },
+  { label: "Settings", icon: "cog-outline", routeName: "Settings" },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { palette } = useTheme();
+  const { syncEngine } = useSession();
+  const isSyncBlocked = useStore(
+    syncEngine.store,
+    ({ status }) => status.kind === "paused" || status.kind === "full",
+  );
+  const barStyle = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  };
+
+  return (
+    <View role="tablist" style={[styles.bar, barStyle]}>
+      {TABS.map(({ label, icon, routeName }) => {
+        const isSelected = state.routes[state.index].name === routeName;
+        const hasBadge = routeName === "Settings" && isSyncBlocked;
+        const color = isSelected ? "primary" : "textSecondary";
+        return (
+          <Touchable
+            key={label}
+            role="tab"
+            aria-label={hasBadge ? `${label}, sync needs attention` : label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(routeName, {})}
+            style={styles.tab}
+          >
+            <View
+              style={[
+                styles.pill,
+                { backgroundColor: isSelected ? palette.chipBackground : palette.surface },
+              ]}
+            >
+              <Icon name={icon} size={24} color={color} />
+              {hasBadge && <View style={[styles.badge, { backgroundColor: palette.danger }]} />}
+            </View>
+            <AppText variant="small" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 8 },
+  pill: {
+    width: 58,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: PILL_RADIUS,
+  },
+  badge: { position: "absolute", top: 2, right: 12, width: 8, height: 8, borderRadius: 4 },
+});

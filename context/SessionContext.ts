@@ -1,0 +1,5 @@
+import { createContext } from "react";
+import type { Session } from "@/services/session";
+
+export const SessionContext = createContext<Session | undefined>(undefined);
+SessionContext.displayName = "SessionContext";

@@ -1,0 +1,28 @@
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+import type { Toast } from "@/types/controls";
+
+const TOAST_DURATION_MS = 3_000;
+const ACTION_TOAST_DURATION_MS = 7_000;
+
+export const ToastContext = createContext<Toast | undefined>(undefined);
+// Separate from the toast itself, so that showing one does not render its callers again.
+export const SetToastContext = createContext<(toast: Toast | undefined) => void>(() => undefined);
+
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const [toast, setToast] = useState<Toast>();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timeout = setTimeout(() => setToast(undefined), durationMs);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  return (
+    <SetToastContext value={setToast}>
+      <ToastContext value={toast}>{children}</ToastContext>
+    </SetToastContext>
+  );
+}

@@ -1,0 +1,32 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useServices } from "@/hooks/useServices";
+
+/**
+ * Asks before the screen closes with unsaved changes, by Cancel, Android back or a swipe down.
+ * Returns a function that lets the next navigation close it without the question.
+ */
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
+  const navigation = useAppNavigation();
+  const { showAlert } = useServices();
+  const isCloseAllowed = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (!isCloseAllowed.current) {
+      const isConfirmed = await showAlert({
+        title: "Discard your changes?",
+        message: "What you wrote here hasn’t been saved.",
+        cancelLabel: "Keep editing",
+        choices: [{ label: "Discard", value: true, isDestructive: true }],
+      });
+      if (!isConfirmed) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isCloseAllowed.current = true;
+  };
+}

@@ -1,0 +1,18 @@
+import { useSetToast } from "@/hooks/ui/useToast";
+import { useServices } from "@/hooks/useServices";
+import { useSession } from "@/hooks/useSession";
+
+/** Returns a function that opens the photo picker, and resolves to undefined without a photo. */
+export function usePickImage(): () => Promise<string | undefined> {
+  const { scanImages } = useServices();
+  const { appLock } = useSession();
+  const setToast = useSetToast();
+  return async () => {
+    try {
+      return await appLock.runWithoutLocking(scanImages.pickImage);
+    } catch {
+      setToast({ message: "Couldn’t open that photo. Try another one." });
+      return undefined;
+    }
+  };
+}
