@@ -16,9 +16,14 @@ function pickFile(): Promise<PickedFile | undefined> {
 }
 
 async function shareFile({ name, content, mimeType }: SharedFile): Promise<void> {
+  const url = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  downloadUrl(url, name);
+  URL.revokeObjectURL(url);
+}
+
+export function downloadUrl(url: string, fileName: string): void {
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
-  link.download = name;
+  link.href = url;
+  link.download = fileName;
   link.click();
-  URL.revokeObjectURL(link.href);
 }
