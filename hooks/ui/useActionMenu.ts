@@ -30,7 +30,6 @@ export function useActionMenu(): ShowMenu {
         userInterfaceStyle: isDark ? "dark" : "light",
         // The remaining options apply to Android, where the library draws the sheet.
         useModal: true,
-        autoFocus: true,
         icons: [...actions, { icon: "close", isDestructive: false } as const].map((action) =>
           createElement(MaterialCommunityIcons, {
             name: action.icon,
