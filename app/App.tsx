@@ -11,6 +11,7 @@ import { useLaunch } from "@/hooks/launch/useLaunch";
 import { useServices } from "@/hooks/useServices";
 import type { Preferences } from "@/services/session";
 import type { Services } from "@/types/services";
+import { ErrorBoundary } from "./launch/ErrorBoundary";
 import { RecoveryScreen } from "./launch/RecoveryScreen";
 import { SessionRoot } from "./navigation/SessionRoot";
 
@@ -28,9 +29,11 @@ export function App({ services, children }: PropsWithChildren<{ services: Servic
 
   const { preferences, session, isSchemaNewer } = result;
   const content = session ? (
-    <SessionRoot session={session}>{children}</SessionRoot>
+    <ErrorBoundary>
+      <SessionRoot session={session}>{children}</SessionRoot>
+    </ErrorBoundary>
   ) : (
-    <RecoveryScreen isSchemaNewer={isSchemaNewer} onRetry={retryLaunch} />
+    <RecoveryScreen cause={isSchemaNewer ? "newerSchema" : "unreadable"} onRetry={retryLaunch} />
   );
   return (
     <ServicesContext value={services}>

@@ -37,6 +37,6 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 52, paddingVertical: 8 },
-  texts: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 52 },
+  texts: { flex: 1, paddingVertical: 8 },
 });

@@ -5,30 +5,36 @@ import { Banner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { useRecoveryScreen } from "@/hooks/launch/useRecoveryScreen";
 
-const UNREADABLE_STATE = {
-  icon: "lifebuoy",
-  title: "Couldn’t open your journal",
-  message:
-    "Nothing has been changed or erased. Try again, or export the raw data, which Keepline can import on any device.",
-} as const;
-
-const NEWER_SCHEMA_STATE = {
-  icon: "update",
-  title: "Update Keepline to go on",
-  message: "Your journal was saved by a newer version. Nothing has been changed or erased.",
+const STATES_BY_CAUSE = {
+  unreadable: {
+    icon: "lifebuoy",
+    title: "Couldn’t open your journal",
+    message:
+      "Nothing has been changed or erased. Try again, or export the raw data, which Keepline can import on any device.",
+  },
+  newerSchema: {
+    icon: "update",
+    title: "Update Keepline to go on",
+    message: "Your journal was saved by a newer version. Nothing has been changed or erased.",
+  },
+  renderError: {
+    icon: "lifebuoy",
+    title: "Something went wrong",
+    message: "Keepline couldn’t show this screen. Your journal is safe.",
+  },
 } as const;
 
 interface RecoveryScreenProps {
-  isSchemaNewer: boolean;
+  cause: keyof typeof STATES_BY_CAUSE;
   onRetry(): Promise<void>;
 }
 
-export function RecoveryScreen({ isSchemaNewer, onRetry }: RecoveryScreenProps): ReactNode {
+export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps): ReactNode {
   const { failureMessage, retryLaunch, exportRawData } = useRecoveryScreen(onRetry);
   return (
     <SafeAreaView style={StyleSheet.absoluteFill}>
       <EmptyState
-        {...(isSchemaNewer ? NEWER_SCHEMA_STATE : UNREADABLE_STATE)}
+        {...STATES_BY_CAUSE[cause]}
         action={{ label: "Retry", onPress: retryLaunch }}
         secondaryAction={{ label: "Export raw data", onPress: exportRawData }}
       >

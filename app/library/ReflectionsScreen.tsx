@@ -30,7 +30,7 @@ export function ReflectionsScreen({ navigation }: RouteProps<"Reflections">): Re
             {format(parseEntryDate(entryDate), "MMMM yyyy")}
           </AppText>
         )}
-        <ReflectionEntry reflection={item.reflection} isLast={item.isLastOfMonth}>
+        <ReflectionEntry reflection={item.reflection} isLast={item.isLastOfMonth} maxLineCount={12}>
           <Touchable
             role="link"
             accessibilityHint="Opens the quote"

@@ -7,6 +7,7 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { CardDeck } from "@/components/today/CardDeck";
+import { TodayToolbar } from "@/components/today/TodayToolbar";
 import { BUTTON_HEIGHT } from "@/constants/layout";
 import { REVISIT_MODE_OPTIONS } from "@/constants/options";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
@@ -49,17 +50,7 @@ export function TodayScreen(): ReactNode {
   );
   return (
     <Screen footer={footer}>
-      <ScreenHeader
-        title="Today"
-        subtitle={dateLabel}
-        actions={
-          <IconButton
-            label="Share"
-            icon="export-variant"
-            onPress={() => navigation.navigate("ShareCard", { quoteId })}
-          />
-        }
-      >
+      <ScreenHeader title="Today" subtitle={dateLabel} actions={<TodayToolbar quoteId={quoteId} />}>
         <SegmentedControl
           label="Revisit mode"
           options={REVISIT_MODE_OPTIONS}

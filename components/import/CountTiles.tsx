@@ -16,7 +16,7 @@ interface CountTile {
 
 export function CountTiles({ tiles }: { tiles: CountTile[] }): ReactNode {
   useAnnouncement(tiles.map(describeTile).join(", "));
-  const minWidth = tiles.length % 2 === 0 ? "40%" : "25%";
+  const flexBasis = tiles.length % 2 === 0 ? "40%" : "25%";
   return (
     <View style={styles.tiles}>
       {tiles.map((tile) => (
@@ -25,7 +25,7 @@ export function CountTiles({ tiles }: { tiles: CountTile[] }): ReactNode {
           accessible
           role="group"
           aria-label={describeTile(tile)}
-          style={[styles.tile, { minWidth }]}
+          style={[styles.tile, { flexBasis }]}
         >
           <AppText
             variant="title"

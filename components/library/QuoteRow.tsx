@@ -50,7 +50,9 @@ export function QuoteRow({
         )}
         <QuoteSummary quote={quote} searchText={searchText} />
       </Touchable>
-      {!isPlaceholderQuote(quote) && <FavoriteButton quote={quote} size={19} style={styles.star} />}
+      {!isPlaceholderQuote(quote) && (
+        <FavoriteButton isPlain quote={quote} iconSize={19} style={styles.star} />
+      )}
     </Card>
   );
 }

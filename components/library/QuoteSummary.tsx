@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   // The right padding leaves room for the row's star.
   details: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: 20, paddingRight: 26 },
   author: { flexShrink: 1 },
-  tag: { flex: 1 },
+  tag: { flex: 1, textAlign: "left" },
   count: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

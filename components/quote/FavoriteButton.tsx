@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -7,46 +6,37 @@ import Animated, {
   withSpring,
   withTiming,
 } from "react-native-reanimated";
-import { Icon } from "@/components/Icon";
-import { Touchable, type TouchableProps } from "@/components/Touchable";
+import { IconButton, type IconButtonProps } from "@/components/IconButton";
 import { useQuoteActions } from "@/hooks/quote/useQuoteActions";
 import type { Quote } from "@/types/records";
 
-interface FavoriteButtonProps extends Pick<TouchableProps, "style"> {
+interface FavoriteButtonProps extends Pick<IconButtonProps, "isPlain" | "iconSize" | "style"> {
   quote: Quote;
-  size: number;
 }
 
 export function getFavoriteLabel({ isFavorite }: Quote): string {
   return isFavorite ? "Remove from favorites" : "Add to favorites";
 }
 
-export function FavoriteButton({ quote, size, style }: FavoriteButtonProps): ReactNode {
+export function FavoriteButton({ quote, style, ...props }: FavoriteButtonProps): ReactNode {
   const { toggleFavorite } = useQuoteActions();
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  const handlePress = (): void => {
-    scale.set(withSequence(withTiming(1.35, { duration: 90 }), withSpring(1)));
+  function handlePress(): void {
+    scale.set(withSequence(withTiming(1.25, { duration: 90 }), withSpring(1)));
     toggleFavorite(quote);
-  };
+  }
+
   return (
-    <Touchable
-      aria-label={getFavoriteLabel(quote)}
-      onPress={handlePress}
-      style={[styles.button, style]}
-    >
-      <Animated.View style={animatedStyle}>
-        <Icon
-          name={quote.isFavorite ? "star" : "star-outline"}
-          size={size}
-          color={quote.isFavorite ? "favorite" : "textSecondary"}
-        />
-      </Animated.View>
-    </Touchable>
+    <Animated.View style={[style, animatedStyle]}>
+      <IconButton
+        {...props}
+        label={getFavoriteLabel(quote)}
+        icon={quote.isFavorite ? "star" : "star-outline"}
+        color={quote.isFavorite ? "favorite" : "textSecondary"}
+        onPress={handlePress}
+      />
+    </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignItems: "center" },
-});

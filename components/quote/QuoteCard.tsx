@@ -15,6 +15,8 @@ import { QuoteAttribution } from "./QuoteAttribution";
 
 const MAX_SHORT_QUOTE_LENGTH = 60;
 const MAX_MEDIUM_QUOTE_LENGTH = 140;
+// A line break counts as this many characters, so that verse gets type in which its lines fit.
+const LINE_BREAK_LENGTH = 45;
 
 interface QuoteCardProps extends PropsWithChildren {
   quote: Quote;
@@ -38,7 +40,7 @@ export function QuoteCard({ quote, isFeatured = false, children }: QuoteCardProp
       </AppText>
       <View style={styles.attribution}>
         <QuoteAttribution quote={quote} />
-        {isFeatured && <FavoriteButton quote={quote} size={28} style={styles.star} />}
+        {isFeatured && <FavoriteButton isPlain quote={quote} iconSize={28} style={styles.star} />}
       </View>
       <ChipGroup>
         {tagNames.map((name) => (
@@ -57,7 +59,8 @@ export function QuoteCard({ quote, isFeatured = false, children }: QuoteCardProp
   );
 }
 
-function getFeaturedVariant({ length }: string): TextVariant {
+function getFeaturedVariant(text: string): TextVariant {
+  const length = text.length + LINE_BREAK_LENGTH * (text.split("\n").length - 1);
   if (length <= MAX_SHORT_QUOTE_LENGTH) return "quoteLarge";
   return length <= MAX_MEDIUM_QUOTE_LENGTH ? "quoteMedium" : "quoteSmall";
 }
@@ -65,7 +68,7 @@ function getFeaturedVariant({ length }: string): TextVariant {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 20, paddingTop: 28, paddingBottom: 16 },
   featuredCard: { paddingHorizontal: 24, paddingTop: 36, paddingBottom: 20 },
-  featuredText: { marginBottom: 12 },
-  attribution: { flexDirection: "row", alignItems: "center" },
+  featuredText: { marginBottom: 8 },
+  attribution: { flexDirection: "row", alignItems: "center", marginTop: 4 },
   star: { marginRight: -8 },
 });

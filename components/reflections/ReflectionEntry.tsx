@@ -15,9 +15,15 @@ interface ReflectionEntryProps extends PropsWithChildren {
   reflection: Reflection;
   /** The last entry of a timeline has no line below its date. */
   isLast: boolean;
+  maxLineCount?: number;
 }
 
-export function ReflectionEntry({ reflection, isLast, children }: ReflectionEntryProps): ReactNode {
+export function ReflectionEntry({
+  reflection,
+  isLast,
+  maxLineCount,
+  children,
+}: ReflectionEntryProps): ReactNode {
   const { palette } = useTheme();
   const showMenu = useReflectionMenu(reflection);
   return (
@@ -35,7 +41,11 @@ export function ReflectionEntry({ reflection, isLast, children }: ReflectionEntr
             </AppText>
           </View>
         )}
-        <AppText selectable style={[styles.body, { textAlign: getTextAlignment(reflection.body) }]}>
+        <AppText
+          selectable={!maxLineCount}
+          numberOfLines={maxLineCount}
+          style={[styles.body, { textAlign: getTextAlignment(reflection.body) }]}
+        >
           {reflection.body}
         </AppText>
         {children}
