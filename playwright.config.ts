@@ -14,7 +14,7 @@ const SCREENSHOT_SIZES = {
 
 /** Returns undefined when PATH has no Chromium; Playwright then uses its own download. */
 function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   return ["chromium", "chromium-browser", "google-chrome"]
     .flatMap((name) => directories.map((directory) => path.join(directory, name)))
     .find((executablePath) => existsSync(executablePath));

@@ -4,13 +4,18 @@ import type { Services } from "@/types/services";
 import type { KeyValueStorage } from "@/types/storage";
 import { standIns, storageFaults, widgetTimelineStore } from "./standIns";
 
+type BrowserModule = typeof import("./browser/browserServices");
+type PlatformModule = typeof import("@/services/platform/platformServices");
+
 export function createDevServices(): Services {
   // Each set imports modules that throw when they are evaluated on the other platform.
   /* eslint-disable @typescript-eslint/no-require-imports */
-  const services: Services =
+  const services =
     Platform.OS === "web"
-      ? require("./browser/browserServices").createBrowserServices()
-      : require("@/services/platform/platformServices").createPlatformServices();
+      ? (require("./browser/browserServices") as BrowserModule).createBrowserServices()
+      : (
+          require("@/services/platform/platformServices") as PlatformModule
+        ).createPlatformServices();
 
   return {
     ...services,

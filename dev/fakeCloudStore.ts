@@ -11,7 +11,7 @@ import type {
 // Longer than the engine's timeout: a slow push is applied, but its response comes too late.
 const SLOW_RESPONSE_MS = 20_000;
 
-export type FakeCloudMode = "available" | "unavailable" | "full" | "slow";
+type FakeCloudMode = "available" | "unavailable" | "full" | "slow";
 
 /** An in-memory cloud that behaves like a CloudKit zone: one version per key, and a change log. */
 export class FakeCloudStore implements CloudStore {

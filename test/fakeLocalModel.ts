@@ -2,7 +2,7 @@ import { getContentWords } from "@/services/similarity/contentWords";
 import { hashText } from "@/services/text/hashText";
 import type { LocalModel, TextEmbedding } from "@/types/localModel";
 
-export type FakeModelMode = "available" | "failing" | "absent";
+type FakeModelMode = "available" | "failing" | "absent";
 
 export const FAKE_THEMES = ["attention", "simplicity", "living deliberately"];
 export const FAKE_SUMMARY =

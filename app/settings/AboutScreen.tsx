@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { CardIllustration } from "@/components/CardIllustration";
+import { ExpandableRow } from "@/components/ExpandableRow";
 import { Row } from "@/components/Row";
 import { RowGroup } from "@/components/RowGroup";
 import { Screen } from "@/components/Screen";
@@ -10,7 +11,23 @@ import { ScrollColumn } from "@/components/ScrollColumn";
 import { useServices } from "@/hooks/useServices";
 import type { RouteProps } from "@/types/navigation";
 
-const FONT_LICENCE = "SIL Open Font License 1.1 (openfontlicense.org)";
+const FONT_LICENCES = [
+  {
+    name: "Literata",
+    licence: "SIL Open Font License 1.1",
+    notice: "Copyright 2017 The Literata Project Authors. Full text: openfontlicense.org",
+  },
+  {
+    name: "Figtree",
+    licence: "SIL Open Font License 1.1",
+    notice: "Copyright 2022 The Figtree Project Authors. Full text: openfontlicense.org",
+  },
+  {
+    name: "Material Design Icons",
+    licence: "Apache License 2.0",
+    notice: "By Pictogrammers. Full text: apache.org/licenses/LICENSE-2.0",
+  },
+];
 
 export function AboutScreen({ navigation }: RouteProps<"About">): ReactNode {
   const { appVersion } = useServices();
@@ -45,22 +62,14 @@ export function AboutScreen({ navigation }: RouteProps<"About">): ReactNode {
             description="Export everything at any time, as JSON or Markdown."
           />
         </RowGroup>
-        <RowGroup title="Fonts">
-          <Row
-            icon="format-font"
-            title="Literata"
-            description={`© 2017 The Literata Project Authors. ${FONT_LICENCE}.`}
-          />
-          <Row
-            icon="format-font"
-            title="Figtree"
-            description={`© 2022 The Figtree Project Authors. ${FONT_LICENCE}.`}
-          />
-          <Row
-            icon="shape-outline"
-            title="Material Design Icons"
-            description="By Pictogrammers. Apache License 2.0."
-          />
+        <RowGroup title="Font licences">
+          {FONT_LICENCES.map(({ name, licence, notice }) => (
+            <ExpandableRow key={name} icon="format-font" title={name} description={licence}>
+              <AppText selectable variant="caption" color="textSecondary">
+                {notice}
+              </AppText>
+            </ExpandableRow>
+          ))}
         </RowGroup>
       </ScrollColumn>
     </Screen>

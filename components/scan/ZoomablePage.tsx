@@ -55,7 +55,7 @@ export function ZoomablePage({
         />
         <Animated.View style={[styles.page, imageSize, animatedStyle]}>
           <Image
-            alt="Scanned image"
+            accessibilityLabel="Scanned image"
             source={image.uri}
             cachePolicy="none"
             allowDownscaling={false}

@@ -29,7 +29,6 @@ export function useActionMenu(): ShowMenu {
         anchor: Number(pressEvent.nativeEvent.target),
         userInterfaceStyle: isDark ? "dark" : "light",
         // The remaining options apply to Android, where the library draws the sheet.
-        useModal: true,
         icons: [...actions, { icon: "close", isDestructive: false } as const].map((action) =>
           createElement(MaterialCommunityIcons, {
             name: action.icon,

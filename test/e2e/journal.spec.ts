@@ -82,7 +82,7 @@ test("Undo restores 20,000 deleted quotes", async ({ page }) => {
   await runDevAction(page, "Load 20,000 quotes");
   await openTab(page, "Library");
   await pressButton(page, "Sort and select");
-  await pressDialogButton(page, "Select quotes");
+  await pressButton(page, "Select quotes");
   await pressButton(page, "Select all");
   await pressButton(page, "Delete");
   await pressDialogButton(page, "Delete");

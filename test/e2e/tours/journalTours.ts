@@ -49,7 +49,7 @@ const visitLibrary: Tour = async (page, inspectState) => {
   await pressButton(page, "Done");
   await pressButton(page, "Sort and select");
   await inspectState("sort-menu");
-  await pressDialogButton(page, "Select quotes");
+  await pressButton(page, "Select quotes");
   await pressButton(page, "Select all");
   await inspectState("selection");
   await pressButton(page, "Delete");
@@ -67,7 +67,7 @@ const visitLibrary: Tour = async (page, inspectState) => {
   await pressButton(page, "Tags");
   await inspectState("tags");
   await pressButton(page, /^courage/);
-  await pressDialogButton(page, "Rename");
+  await pressButton(page, "Rename");
   await inspectState("rename-tag");
 };
 
