@@ -23,7 +23,10 @@ module.exports = {
       resolver: "react-native-worklets/jest/resolver",
       testMatch: ["<rootDir>/test/**/*.test.tsx", "<rootDir>/test/services/platform/**/*.test.ts"],
       setupFiles: ["react-native-gesture-handler/jestSetup"],
-      setupFilesAfterEnv: ["<rootDir>/test/setupNativeMocks.ts"],
+      setupFilesAfterEnv: [
+        "<rootDir>/test/setupNativeMocks.ts",
+        "<rootDir>/test/setupConsoleCheck.ts",
+      ],
       moduleNameMapper,
     },
   ],
