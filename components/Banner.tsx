@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { CARD_RADIUS, MIN_TOUCH_SIZE } from "@/constants/layout";
+import { CARD_RADIUS } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useTheme } from "@/hooks/ui/useTheme";
 import type { LabeledAction } from "@/types/controls";
@@ -19,32 +19,37 @@ export function Banner({ message, isError = false, action }: BannerProps): React
   const { palette } = useTheme();
   useAnnouncement(message);
   const color = isError ? "danger" : "chipText";
-  const colors = isError
-    ? { backgroundColor: palette.surface, borderColor: palette.danger }
-    : { backgroundColor: palette.surface, borderColor: palette.border };
+  const colors = {
+    backgroundColor: palette.surface,
+    borderColor: isError ? palette.danger : palette.border,
+  };
   return (
     <View role={isError ? "alert" : "status"} style={[styles.banner, colors]}>
-      <Icon
-        name={isError ? "alert-circle-outline" : "information-outline"}
-        size={20}
-        color={color}
-      />
-      <AppText variant="control" color={color} style={styles.message}>
-        {message}
-      </AppText>
-      {action && <Button isCompact variant="plain" {...action} />}
+      <View style={styles.content}>
+        <Icon
+          name={isError ? "alert-circle-outline" : "information-outline"}
+          size={20}
+          color={color}
+        />
+        <AppText variant="control" color={color} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+      {action && <Button isCompact variant="plain" {...action} style={styles.action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
+  banner: { flexDirection: "row", flexWrap: "wrap", borderWidth: 1, borderRadius: CARD_RADIUS },
+  content: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: 16,
-    borderWidth: 1,
-    borderRadius: CARD_RADIUS,
+    gap: 12,
+    maxWidth: "100%",
+    paddingHorizontal: 16,
+    paddingVertical: 12,
   },
-  message: { flex: 1, padding: 12 },
+  message: { flexShrink: 1 },
+  action: { marginLeft: "auto" },
 });

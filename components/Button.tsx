@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: PILL_RADIUS,
   },
-  regular: { minHeight: BUTTON_HEIGHT, gap: 8, paddingHorizontal: 20 },
+  regular: { minHeight: BUTTON_HEIGHT, gap: 8, paddingHorizontal: 14 },
   compact: { gap: 6, paddingHorizontal: 16 },
   label: { flexShrink: 1, textAlign: "center" },
 });

@@ -28,6 +28,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { palette } = useTheme();
   const paddingTop = useSafeAreaInsets().top + 12;
+  const titleVariant = onBack ? "heading" : "title";
   const background = [styles.background, { backgroundColor: palette.headerBackground }];
   return (
     <View style={[{ paddingTop }, !isTransparent && background]}>
@@ -39,7 +40,7 @@ export function ScreenHeader({
             {title && (
               <AppText
                 role="heading"
-                variant={onClose ? "section" : "title"}
+                variant={onClose ? "section" : titleVariant}
                 maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {title}

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
     borderRadius: PILL_RADIUS,
   },
-  input: { flex: 1 },
+  input: { flex: 1, marginRight: 12 },
 });

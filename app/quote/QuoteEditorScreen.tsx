@@ -25,6 +25,7 @@ export function QuoteEditorScreen({ route }: RouteProps<"QuoteEditor">): ReactNo
     <EditorScreen title={isNew ? "New quote" : "Edit quote"} form={form}>
       <LongTextField
         label="Quote"
+        testID="quote-text"
         variant="quote"
         placeholder="A line worth keeping…"
         minHeight={168}

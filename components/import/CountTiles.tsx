@@ -16,7 +16,7 @@ interface CountTile {
 
 export function CountTiles({ tiles }: { tiles: CountTile[] }): ReactNode {
   useAnnouncement(tiles.map(describeTile).join(", "));
-  const flexBasis = tiles.length % 2 === 0 ? "40%" : "25%";
+  const flexBasis = tiles.length % 2 === 0 ? "40%" : "auto";
   return (
     <View style={styles.tiles}>
       {tiles.map((tile) => (

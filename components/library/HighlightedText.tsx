@@ -13,7 +13,6 @@ const MAX_PREVIEW_LENGTH = 320;
 interface HighlightedTextProps extends AppTextProps {
   text: string;
   searchText?: string;
-  numberOfLines: number;
 }
 
 /** The first lines of `text`, with the first match of `searchText` highlighted. */

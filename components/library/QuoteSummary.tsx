@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { useTheme } from "@/hooks/ui/useTheme";
@@ -44,18 +44,15 @@ export function QuoteSummary({
         </View>
       )}
       <View style={styles.details}>
-        {quote.author ? (
+        <AppText variant="caption" color="chipText" numberOfLines={1} style={styles.byline}>
           <HighlightedText
             variant="captionBold"
             color="textSecondary"
-            numberOfLines={1}
-            text={quote.author}
+            text={quote.author ?? ""}
             searchText={searchText}
-            style={styles.author}
           />
-        ) : null}
-        <AppText variant="caption" color="chipText" numberOfLines={1} style={styles.tag}>
-          {tagName && `#${tagName}`}
+          {quote.author && tagName ? "\u2002" : ""}
+          {tagName && <Text>#{tagName}</Text>}
         </AppText>
         {reflections.length > 0 && (
           <View
@@ -80,7 +77,6 @@ const styles = StyleSheet.create({
   passage: { paddingLeft: 8, borderLeftWidth: 2 },
   // The right padding leaves room for the row's star.
   details: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: 20, paddingRight: 26 },
-  author: { flexShrink: 1 },
-  tag: { flex: 1, textAlign: "left" },
+  byline: { flex: 1, textAlign: "left" },
   count: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

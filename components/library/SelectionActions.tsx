@@ -10,6 +10,7 @@ export function SelectionActions({ selection }: { selection: QuoteSelection }): 
     isCompact: true,
     variant: "secondary",
     disabled: selection.selectedCount === 0,
+    style: { paddingHorizontal: 8 },
   } as const;
   return (
     <>

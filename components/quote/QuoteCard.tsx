@@ -6,6 +6,7 @@ import { Chip, ChipGroup } from "@/components/Chip";
 import { Tape } from "@/components/Tape";
 import type { TextVariant } from "@/constants/typography";
 import { useOpenLibrary } from "@/hooks/navigation/useOpenLibrary";
+import { useDisplayLength } from "@/hooks/quote/useDisplayLength";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { useTagNames } from "@/hooks/useJournal";
 import { getTextAlignment } from "@/services/text/textAlignment";
@@ -15,8 +16,6 @@ import { QuoteAttribution } from "./QuoteAttribution";
 
 const MAX_SHORT_QUOTE_LENGTH = 60;
 const MAX_MEDIUM_QUOTE_LENGTH = 140;
-// A line break counts as this many characters, so that verse gets type in which its lines fit.
-const LINE_BREAK_LENGTH = 45;
 
 interface QuoteCardProps extends PropsWithChildren {
   quote: Quote;
@@ -27,13 +26,14 @@ interface QuoteCardProps extends PropsWithChildren {
 export function QuoteCard({ quote, isFeatured = false, children }: QuoteCardProps): ReactNode {
   const { shadows } = useTheme();
   const openLibrary = useOpenLibrary();
+  const displayLength = useDisplayLength(quote.text);
   const tagNames = useTagNames(quote.tagIds);
   return (
     <Card style={isFeatured ? [styles.featuredCard, { boxShadow: shadows.high }] : styles.card}>
       <Tape />
       <AppText
         selectable={!isFeatured}
-        variant={isFeatured ? getFeaturedVariant(quote.text) : "quote"}
+        variant={isFeatured ? getFeaturedVariant(displayLength) : "quote"}
         style={[{ textAlign: getTextAlignment(quote.text) }, isFeatured && styles.featuredText]}
       >
         {quote.text}
@@ -59,8 +59,7 @@ export function QuoteCard({ quote, isFeatured = false, children }: QuoteCardProp
   );
 }
 
-function getFeaturedVariant(text: string): TextVariant {
-  const length = text.length + LINE_BREAK_LENGTH * (text.split("\n").length - 1);
+function getFeaturedVariant(length: number): TextVariant {
   if (length <= MAX_SHORT_QUOTE_LENGTH) return "quoteLarge";
   return length <= MAX_MEDIUM_QUOTE_LENGTH ? "quoteMedium" : "quoteSmall";
 }
