@@ -20,6 +20,23 @@ import { startWidgetUpdates } from "./widget/startWidgetUpdates";
 // Lets the first screen render and settle before the search index is built.
 const INDEX_DELAY_MS = 1_000;
 
+/** The services that a session uses. None has a user interface, so a session runs in plain Node. */
+export type SessionServices = Pick<
+  Services,
+  | "appVersion"
+  | "getNow"
+  | "getRandom"
+  | "generateId"
+  | "storage"
+  | "appLifecycle"
+  | "localModel"
+  | "cloudStore"
+  | "networkMonitor"
+  | "widgetHost"
+  | "notificationScheduler"
+  | "deviceLock"
+>;
+
 /** Loaded before the journal, so that the theme and the lock also apply to the recovery screen. */
 export interface Preferences {
   settings: SettingsStore;
@@ -38,12 +55,15 @@ export interface Session extends Preferences {
   syncEngine: SyncEngine;
 }
 
-export async function loadPreferences(services: Services): Promise<Preferences> {
+export async function loadPreferences(services: SessionServices): Promise<Preferences> {
   const settings = await loadSettingsStore(services.storage);
   return { settings, appLock: createAppLock({ ...services, settings }) };
 }
 
-export async function loadSession(services: Services, preferences: Preferences): Promise<Session> {
+export async function loadSession(
+  services: SessionServices,
+  preferences: Preferences,
+): Promise<Session> {
   const { settings } = preferences;
   const journal = await loadJournal(services);
   const modelAvailability = createModelAvailabilityStore(services);
@@ -67,7 +87,7 @@ export async function loadSession(services: Services, preferences: Preferences):
 }
 
 /** Starts the work that runs beside the screens. Returns a function that stops it. */
-export function startSession(services: Services, session: Session): () => void {
+export function startSession(services: SessionServices, session: Session): () => void {
   const { journal, settings, revisit, librarySearch } = session;
   const indexTimeout = setTimeout(() => librarySearch.prepareIndex(), INDEX_DELAY_MS);
   const stopFunctions = [
