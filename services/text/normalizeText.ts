@@ -1,8 +1,9 @@
-// Everything but printable ASCII. Regular expressions are slow without a JIT, so a text is scanned
-// once, and only these short runs go through Unicode normalization.
-const SPECIAL_RUN_PATTERN = /[^ -~]+/g;
+// Everything but printable ASCII. A text without it needs no Unicode normalization.
+const SPECIAL_CHARACTER_PATTERN = /[^ -~]/;
 // Marks outside this range carry meaning in scripts such as Devanagari and kana.
-const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
+const DIACRITICS = "\u0300-\u036f";
+// The whitespace other than a space that remains in NFKD.
+const SEPARATORS = "\t\n\v\f\r\u1680\u2028\u2029\ufeff";
 // A single space is left unmatched, because replacing each one is slow.
 const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
@@ -11,11 +12,18 @@ const REPLACEMENTS: Record<string, string> = {
   ß: "ss", ø: "o", ł: "l", đ: "d", æ: "ae", œ: "oe", ı: "i", ς: "σ",
   "‘": "'", "’": "'", "‚": "'", "‛": "'", "‹": "'", "›": "'",
   "“": '"', "”": '"', "„": '"', "‟": '"', "«": '"', "»": '"',
+  ...Object.fromEntries(Array.from(SEPARATORS, (separator) => [separator, " "])),
 };
-const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}\\s]`, "g");
+// One character class, because each scan by a regular expression is slow without a JIT.
+const FOLDED_CHARACTER_PATTERN = new RegExp(
+  `[${Object.keys(REPLACEMENTS).join("")}${DIACRITICS}]`,
+  "g",
+);
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(IRREGULAR_WHITESPACE_PATTERN, " ");
+  // Most texts are plain, and these two checks take half as long as the replacement's scan.
+  const isPlain = !SPECIAL_CHARACTER_PATTERN.test(text) && !text.includes("  ");
+  return isPlain ? text : text.replace(IRREGULAR_WHITESPACE_PATTERN, " ");
 }
 
 /**
@@ -23,15 +31,16 @@ export function collapseWhitespace(text: string): string {
  * style or whitespace. The result contains no line break.
  */
 export function normalizeText(text: string): string {
-  const foldedText = text.replace(SPECIAL_RUN_PATTERN, foldCharacters).toLowerCase();
+  const foldedText = SPECIAL_CHARACTER_PATTERN.test(text)
+    ? foldCharacters(text)
+    : text.toLowerCase();
   return foldedText.includes("  ") ? collapseWhitespace(foldedText) : foldedText;
 }
 
-function foldCharacters(characters: string): string {
-  return characters
+function foldCharacters(text: string): string {
+  return text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(DIACRITIC_PATTERN, "")
-    .normalize("NFC")
-    .replace(REPLACEMENT_PATTERN, (character) => REPLACEMENTS[character] ?? " ");
+    .replace(FOLDED_CHARACTER_PATTERN, (character) => REPLACEMENTS[character] ?? "")
+    .normalize("NFC");
 }
