@@ -1,13 +1,16 @@
 import { findFirstIndex } from "@/services/binarySearch";
 import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { compareNewestFirst } from "@/services/journal/recordOrder";
-import { compareStrings } from "@/services/text/compareStrings";
 import { normalizeText } from "@/services/text/normalizeText";
 import type { SortOrder } from "@/types/library";
 import type { Quote } from "@/types/records";
+import { createNameNormalizer } from "./nameNormalizer";
 
 export interface LibraryEntry {
   quote: Quote;
+  /** Copied from `quote`, so that sorting and listing read no second object. */
+  quoteId: string;
+  createdAtMs: number;
   /** Caches that are filled on first use. */
   searchText: string | undefined;
   authorKey: string | undefined;
@@ -18,26 +21,16 @@ export const FIELD_SEPARATOR = "\n";
 // Sorts after every name.
 const NO_AUTHOR_KEY = "\uffff";
 
-function getAuthorKey(entry: LibraryEntry): string {
-  entry.authorKey ??= entry.quote.author ? normalizeText(entry.quote.author) : NO_AUTHOR_KEY;
-  return entry.authorKey;
-}
-
-const COMPARATORS: Record<SortOrder, (left: LibraryEntry, right: LibraryEntry) => number> = {
-  newest: (left, right) => compareNewestFirst(left.quote, right.quote),
-  oldest: (left, right) => compareNewestFirst(right.quote, left.quote),
-  author: (left, right) =>
-    compareStrings(getAuthorKey(left), getAuthorKey(right)) ||
-    compareNewestFirst(left.quote, right.quote),
-};
-
-/** The visible quotes, kept sorted in each order that has been requested. */
+/** The visible quotes, kept newest first. The other orders are derived from that one. */
 export class LibraryEntries {
   private readonly entriesById = new Map<string, LibraryEntry>();
-  private readonly entriesByOrder = new Map<SortOrder, LibraryEntry[]>();
+  private readonly normalizeName = createNameNormalizer();
+  private readonly newestEntries: LibraryEntry[];
+  private authorEntries?: LibraryEntry[];
 
   constructor(private readonly records: JournalRecords) {
-    for (const quote of records.listVisibleQuotes()) this.createEntry(quote);
+    const entries = records.listVisibleQuotes().map((quote) => this.createEntry(quote));
+    this.newestEntries = entries.sort(compareEntries);
   }
 
   getEntry(quoteId: string): LibraryEntry | undefined {
@@ -45,45 +38,63 @@ export class LibraryEntries {
   }
 
   getSortedEntries(sortOrder: SortOrder): readonly LibraryEntry[] {
-    const entries =
-      this.entriesByOrder.get(sortOrder) ??
-      Array.from(this.entriesById.values()).sort(COMPARATORS[sortOrder]);
-    this.entriesByOrder.set(sortOrder, entries);
-    return entries;
+    if (sortOrder === "newest") return this.newestEntries;
+    if (sortOrder === "oldest") return this.newestEntries.slice().reverse();
+    this.authorEntries ??= this.sortByAuthor();
+    return this.authorEntries;
   }
 
   /** Returns the normalized text, author, source and reflection bodies, in that order. */
   getSearchText(entry: LibraryEntry): string {
     if (entry.searchText === undefined) {
-      const { id, text, author = "", source = "" } = entry.quote;
-      const bodies = this.records.getReflections(id).map(({ body }) => body);
-      entry.searchText = [text, author, source]
-        .concat(bodies)
-        .map(normalizeText)
-        .join(FIELD_SEPARATOR);
+      const { id, text, author, source } = entry.quote;
+      const fields = [normalizeText(text), this.normalizeName(author), this.normalizeName(source)];
+      for (const { body } of this.records.getReflections(id)) fields.push(normalizeText(body));
+      entry.searchText = fields.join(FIELD_SEPARATOR);
     }
     return entry.searchText;
   }
 
   /** Adds, moves or removes the entry of `quoteId` to match the journal. */
   refreshEntry(quoteId: string): void {
+    const entries = this.newestEntries;
     const previousEntry = this.entriesById.get(quoteId);
+    if (previousEntry) entries.splice(entries.indexOf(previousEntry), 1);
     this.entriesById.delete(quoteId);
-    const quote = this.records.getVisibleQuote(quoteId);
-    const entry = quote && this.createEntry(quote);
+    this.authorEntries = undefined;
 
-    for (const [sortOrder, entries] of this.entriesByOrder) {
-      if (previousEntry) entries.splice(entries.indexOf(previousEntry), 1);
-      if (!entry) continue;
-      const isBefore = (index: number): boolean =>
-        COMPARATORS[sortOrder](entry, entries[index]) < 0;
-      entries.splice(findFirstIndex(entries.length, isBefore), 0, entry);
-    }
+    const quote = this.records.getVisibleQuote(quoteId);
+    if (!quote) return;
+    const entry = this.createEntry(quote);
+    const isBefore = (index: number): boolean => compareEntries(entry, entries[index]) < 0;
+    entries.splice(findFirstIndex(entries.length, isBefore), 0, entry);
   }
 
   private createEntry(quote: Quote): LibraryEntry {
-    const entry = { quote, searchText: undefined, authorKey: undefined };
+    const entry = {
+      quote,
+      quoteId: quote.id,
+      createdAtMs: Date.parse(quote.createdAt),
+      searchText: undefined,
+      authorKey: undefined,
+    };
     this.entriesById.set(quote.id, entry);
     return entry;
   }
+
+  /** Sorts only the distinct names. Each author's quotes stay newest first. */
+  private sortByAuthor(): LibraryEntry[] {
+    const entriesByAuthor = new Map<string, LibraryEntry[]>();
+    for (const entry of this.newestEntries) {
+      entry.authorKey ??= this.normalizeName(entry.quote.author) || NO_AUTHOR_KEY;
+      const entries = entriesByAuthor.get(entry.authorKey);
+      if (entries) entries.push(entry);
+      else entriesByAuthor.set(entry.authorKey, [entry]);
+    }
+    return [...entriesByAuthor.keys()].sort().flatMap((key) => entriesByAuthor.get(key) ?? []);
+  }
+}
+
+function compareEntries(left: LibraryEntry, right: LibraryEntry): number {
+  return right.createdAtMs - left.createdAtMs || compareNewestFirst(left.quote, right.quote);
 }

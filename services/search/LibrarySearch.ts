@@ -57,7 +57,7 @@ export class LibrarySearch {
     const entries = term
       ? candidates.entries.filter((entry) => library.getSearchText(entry).includes(term))
       : candidates.entries;
-    filtered.lastSearch = { term, entries, quoteIds: entries.map((entry) => entry.quote.id) };
+    filtered.lastSearch = { term, entries, quoteIds: entries.map((entry) => entry.quoteId) };
     return filtered.lastSearch.quoteIds;
   }
 
@@ -67,7 +67,7 @@ export class LibrarySearch {
     const entries = [...this.getFilteredEntries(query).entries];
     const searchTexts = entries.map((entry) => library.getSearchText(entry));
     const indexes = await findCloseMatchIndexes(searchTexts, query.searchText, signal);
-    return indexes.map((index) => entries[index].quote.id);
+    return indexes.map((index) => entries[index].quoteId);
   }
 
   /** Returns a live quote whose text equals `text` after normalization. */

@@ -1,7 +1,7 @@
 import type { JournalRecords } from "@/services/journal/JournalRecords";
-import { normalizeText } from "@/services/text/normalizeText";
 import type { LibraryFilters } from "@/types/library";
 import type { Quote } from "@/types/records";
+import { createNameNormalizer } from "./nameNormalizer";
 
 export type QuotePredicate = (quote: Quote) => boolean;
 
@@ -17,22 +17,12 @@ export function createFilterPredicate(
 ): QuotePredicate {
   const { isFavoritesOnly, tagNames, author, source } = filters;
   const tagIdGroups = tagNames.map((name) => records.getTagGroup(name)?.tagIds ?? []);
-  const isSameAuthor = createNameMatcher(author ?? "");
-  const isSameSource = createNameMatcher(source ?? "");
+  const normalizeName = createNameNormalizer();
+  const authorKey = normalizeName(author);
+  const sourceKey = normalizeName(source);
   return (quote) =>
     (!isFavoritesOnly || quote.isFavorite) &&
-    (author === undefined || isSameAuthor(quote.author)) &&
-    (source === undefined || isSameSource(quote.source)) &&
+    (author === undefined || normalizeName(quote.author) === authorKey) &&
+    (source === undefined || normalizeName(quote.source) === sourceKey) &&
     tagIdGroups.every((tagIds) => tagIds.some((tagId) => quote.tagIds.includes(tagId)));
-}
-
-/** Returns a comparison with `expectedName` that normalizes each distinct name only once. */
-function createNameMatcher(expectedName: string): (name?: string) => boolean {
-  const expectedKey = normalizeText(expectedName);
-  const resultsByName = new Map<string, boolean>();
-  return (name = "") => {
-    const isMatch = resultsByName.get(name) ?? normalizeText(name) === expectedKey;
-    resultsByName.set(name, isMatch);
-    return isMatch;
-  };
 }
