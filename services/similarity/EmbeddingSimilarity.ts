@@ -1,4 +1,4 @@
-import { selectTopIds } from "./selectTopIds";
+import { type QuoteScores, selectTopIds } from "./selectTopIds";
 import type { VectorIndex } from "./VectorIndex";
 
 export const MAX_SIMILAR_COUNT = 10;
@@ -14,6 +14,8 @@ interface SimilarityCache {
 /** Ranks one quote on demand by cosine similarity, and caches its best matches. */
 export class EmbeddingSimilarity {
   private cachesByQuoteId = new Map<string, SimilarityCache>();
+  /** Lets Next join the ranking that started when its card appeared, or read past the cached ids. */
+  private lastRanking?: { quoteId: string; quoteScores: Promise<QuoteScores> };
 
   constructor(
     private readonly vectorIndex: VectorIndex,
@@ -23,6 +25,7 @@ export class EmbeddingSimilarity {
   invalidateCache(): void {
     // A ranking in progress writes to the old map, so its outdated result is never read.
     this.cachesByQuoteId = new Map();
+    this.lastRanking = undefined;
   }
 
   /** Resolves to the best matches outside `excludedIds`. Ranks again when no cached id remains. */
@@ -32,7 +35,10 @@ export class EmbeddingSimilarity {
     const remainingIds = cachedIds.filter((id) => !excludedIds?.has(id));
     if (remainingIds.length > 0) return remainingIds;
 
-    const quoteScores = await this.vectorIndex.scoreQuotes(quoteId);
+    if (this.lastRanking?.quoteId !== quoteId) {
+      this.lastRanking = { quoteId, quoteScores: this.vectorIndex.scoreQuotes(quoteId) };
+    }
+    const quoteScores = await this.lastRanking.quoteScores;
     const similarIds = selectTopIds(quoteScores, MAX_SIMILAR_COUNT);
     cachesByQuoteId.set(quoteId, { quoteId, similarIds, computedAt: this.getNow().toISOString() });
     return selectTopIds(quoteScores, MAX_SIMILAR_COUNT, excludedIds);

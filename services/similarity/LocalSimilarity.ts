@@ -3,14 +3,15 @@ import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { getTagKey } from "@/services/journal/tagGroups";
 import { splitIntoBatches } from "@/services/splitIntoBatches";
 import { yieldToEventLoop } from "@/services/yieldToEventLoop";
-import type { Quote } from "@/types/records";
+import type { Quote, StoredRecord } from "@/types/records";
 import { getContentWords } from "./contentWords";
 import { JaccardIndex } from "./JaccardIndex";
 import { selectTopIds, type QuoteScores } from "./selectTopIds";
 
 const TAG_WEIGHT = 0.6;
 const WORD_WEIGHT = 0.4;
-const INDEX_BATCH_SIZE = 250;
+const INDEX_BATCH_SIZE = 100;
+const INDEXED_FIELDS = ["text", "author", "tagIds", "deletedAt"] as const;
 
 /** Scores quotes by shared tags and words. Quotes are indexed on first use and after a change. */
 export class LocalSimilarity {
@@ -65,7 +66,9 @@ export class LocalSimilarity {
     const changedTagIds = new Set<string>();
     for (const { previous, current } of changes) {
       if (previous?.data === current.data) continue;
-      if (current.type === "quote") staleIds.add(current.data.id);
+      if (current.type === "quote" && !hasSameTerms(previous, current.data)) {
+        staleIds.add(current.data.id);
+      }
       if (current.type === "tag") changedTagIds.add(current.data.id);
     }
     if (changedTagIds.size === 0) return;
@@ -87,4 +90,12 @@ export class LocalSimilarity {
     );
     this.wordIndex.setTerms(slot, quote ? getContentWords(quote) : []);
   }
+}
+
+/** True after a favorite or a revisit, which therefore costs no indexing. */
+function hasSameTerms(previous: StoredRecord | undefined, quote: Quote): boolean {
+  return (
+    previous?.type === "quote" &&
+    INDEXED_FIELDS.every((field) => previous.data[field] === quote[field])
+  );
 }

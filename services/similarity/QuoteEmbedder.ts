@@ -28,8 +28,8 @@ export class QuoteEmbedder {
 
   private readonly enqueueTask = createTaskQueue();
   private readonly revisionsByLanguage = new Map<string, number>();
-  /** Not stored, because a system update can add a language. */
-  private readonly unsupportedIds = new Set<string>();
+  /** A quote in an unsupported language returns at each launch: a system update can add one. */
+  private readonly pendingIds = new Set<string>();
   private isLoaded = false;
   private isPassQueued = false;
 
@@ -48,7 +48,8 @@ export class QuoteEmbedder {
   invalidateQuotes(quoteIds: string[]): void {
     for (const quoteId of quoteIds) {
       this.options.vectorIndex.deleteVector(quoteId);
-      this.unsupportedIds.delete(quoteId);
+      if (this.options.records.getLiveQuote(quoteId)) this.pendingIds.add(quoteId);
+      else this.pendingIds.delete(quoteId);
     }
     this.schedulePass();
   }
@@ -56,7 +57,7 @@ export class QuoteEmbedder {
   private async runPass(): Promise<void> {
     const { vectorIndex, isEnabled, onVectorsAdded } = this.options;
     if (!this.isLoaded) await this.loadVectors();
-    const pendingIds = this.listPendingIds();
+    const pendingIds = [...this.pendingIds];
     if (pendingIds.length > EMBEDDING_BATCH_SIZE) this.hasBacklog = true;
 
     // One bucket at a time, so that each is written once and an interrupted pass keeps its progress.
@@ -86,14 +87,9 @@ export class QuoteEmbedder {
       }
     }
     this.deleteOtherRevisions();
-  }
-
-  private listPendingIds(): string[] {
-    const { records, vectorIndex } = this.options;
-    return records
-      .listLiveQuotes()
-      .filter(({ id }) => !vectorIndex.getVector(id) && !this.unsupportedIds.has(id))
-      .map(({ id }) => id);
+    for (const { id } of records.listLiveQuotes()) {
+      if (!vectorIndex.getVector(id)) this.pendingIds.add(id);
+    }
   }
 
   private async embedQuote(quoteId: string): Promise<void> {
@@ -108,12 +104,10 @@ export class QuoteEmbedder {
       return;
     }
     if (records.getLiveQuote(quoteId)?.text !== text) return;
+    this.pendingIds.delete(quoteId);
 
     const vector = embedding && quantizeVector(embedding.vector);
-    if (!embedding || !vector) {
-      this.unsupportedIds.add(quoteId);
-      return;
-    }
+    if (!embedding || !vector) return;
     const { language, revision } = embedding;
     vectorIndex.setVector({ quoteId, textHash: hashText(text), language, revision, ...vector });
     this.setRevision(language, revision);
@@ -130,7 +124,9 @@ export class QuoteEmbedder {
   private deleteOtherRevisions(): void {
     const { vectorIndex } = this.options;
     for (const { quoteId, language, revision } of vectorIndex.listVectors()) {
-      if (revision !== this.revisionsByLanguage.get(language)) vectorIndex.deleteVector(quoteId);
+      if (revision === this.revisionsByLanguage.get(language)) continue;
+      vectorIndex.deleteVector(quoteId);
+      this.pendingIds.add(quoteId);
     }
   }
 }
