@@ -56,8 +56,6 @@ export class QuoteCollector {
   readonly file: ExternalFile;
   private readonly dateOrder?: DateOrder;
   private readonly quoteSet = new QuoteSet();
-  // Authors, sources and tags recur, and a lookup costs less than a regular expression.
-  private readonly linesByValue = new Map<string, string>();
 
   constructor(format: ExternalFormat, dateOrder?: DateOrder) {
     this.dateOrder = dateOrder;
@@ -116,11 +114,7 @@ export class QuoteCollector {
 
   /** Returns `value` as one line within the field's limit, and reports a truncation. */
   private fitField(entry: Entry, fieldName: keyof typeof FIELD_LIMITS, value: string): string {
-    let line = this.linesByValue.get(value);
-    if (line === undefined) {
-      line = collapseWhitespace(value);
-      this.linesByValue.set(value, line);
-    }
+    const line = collapseWhitespace(value);
     const maxLength = FIELD_LIMITS[fieldName];
     if (isWithinLength(line, maxLength)) return line;
     this.reportInvalidField(
