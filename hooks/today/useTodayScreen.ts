@@ -29,9 +29,11 @@ export function useTodayScreen(): TodayScreenModel {
   const previousId = useStore(revisit, (state) => state.backIds.at(-1));
   useRevisit(quoteId, REVISIT_DELAY_MS);
 
+  const rankingVersion = useStore(similarQuotes.rankingStore, (state) => state.version);
   useEffect(() => {
-    if (mode === "chain") void similarQuotes.prepareIndex();
-  }, [mode, similarQuotes]);
+    // Ranks while the user reads the card, so that Next finds the result ready.
+    if (mode === "chain" && quoteId) void similarQuotes.findSimilarIds(quoteId);
+  }, [mode, quoteId, rankingVersion, similarQuotes]);
 
   return {
     dateLabel: format(getNow(), "EEEE d MMMM"),

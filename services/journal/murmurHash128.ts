@@ -1,36 +1,43 @@
 const { imul } = Math;
 
-const LANE_COUNT = 4;
 const BLOCK_BYTES = 16;
-// One value per lane. A lane also uses the next lane's multiplier, so the first is repeated.
-const MULTIPLIERS = Int32Array.of(0x239b961b, 0xab0e9789, 0x38b34ae5, 0xa1e38b93, 0x239b961b);
-const INCREMENTS = Int32Array.of(0x561ccd1b, 0x0bcaa747, 0x96cd1c35, 0x32ac3b17);
-const WORD_ROTATIONS = [15, 16, 17, 18];
-const STATE_ROTATIONS = [19, 17, 15, 13];
+const WORDS_PER_BLOCK = 4;
+// The names of the constants and of the state follow the reference implementation.
+const C1 = 0x239b961b | 0;
+const C2 = 0xab0e9789 | 0;
+const C3 = 0x38b34ae5 | 0;
+const C4 = 0xa1e38b93 | 0;
 
 /** Returns the 16 bytes of MurmurHash3 x86_128 (Austin Appleby, public domain) with seed 0. */
 export function calculateMurmurHash128(bytes: Uint8Array): Uint8Array {
-  const fullBlockWordCount = Math.floor(bytes.length / BLOCK_BYTES) * LANE_COUNT;
-  const words = new Int32Array(fullBlockWordCount + LANE_COUNT);
+  const tailIndex = Math.floor(bytes.length / BLOCK_BYTES) * WORDS_PER_BLOCK;
+  const words = new Int32Array(tailIndex + WORDS_PER_BLOCK);
   new Uint8Array(words.buffer).set(bytes);
 
-  const state = [0, 0, 0, 0];
-  for (let index = 0; index < fullBlockWordCount + LANE_COUNT; index++) {
-    const lane = index % LANE_COUNT;
-    const word = rotateLeft(imul(words[index], MULTIPLIERS[lane]), WORD_ROTATIONS[lane]);
-    state[lane] ^= imul(word, MULTIPLIERS[lane + 1]);
-    if (index < fullBlockWordCount) {
-      const sum = rotateLeft(state[lane], STATE_ROTATIONS[lane]) + state[(lane + 1) % LANE_COUNT];
-      state[lane] = (imul(sum, 5) + INCREMENTS[lane]) | 0;
-    }
+  // The four lanes are written out, because a loop over them is much slower without a JIT.
+  let [h1, h2, h3, h4] = [0, 0, 0, 0];
+  for (let index = 0; index < tailIndex; index += WORDS_PER_BLOCK) {
+    h1 ^= mixWord(words[index], C1, 15, C2);
+    h1 = (imul(((h1 << 19) | (h1 >>> 13)) + h2, 5) + 0x561ccd1b) | 0;
+    h2 ^= mixWord(words[index + 1], C2, 16, C3);
+    h2 = (imul(((h2 << 17) | (h2 >>> 15)) + h3, 5) + 0x0bcaa747) | 0;
+    h3 ^= mixWord(words[index + 2], C3, 17, C4);
+    h3 = (imul(((h3 << 15) | (h3 >>> 17)) + h4, 5) + 0x96cd1c35) | 0;
+    h4 ^= mixWord(words[index + 3], C4, 18, C1);
+    h4 = (imul(((h4 << 13) | (h4 >>> 19)) + h1, 5) + 0x32ac3b17) | 0;
   }
+  h1 ^= mixWord(words[tailIndex], C1, 15, C2);
+  h2 ^= mixWord(words[tailIndex + 1], C2, 16, C3);
+  h3 ^= mixWord(words[tailIndex + 2], C3, 17, C4);
+  h4 ^= mixWord(words[tailIndex + 3], C4, 18, C1);
 
-  const mixedState = mixLanes(state.map((value) => value ^ bytes.length));
+  const mixedState = mixLanes([h1, h2, h3, h4].map((value) => value ^ bytes.length));
   return new Uint8Array(new Int32Array(mixLanes(mixedState.map(mixBits))).buffer);
 }
 
-function rotateLeft(value: number, bitCount: number): number {
-  return (value << bitCount) | (value >>> (32 - bitCount));
+function mixWord(word: number, firstFactor: number, rotation: number, lastFactor: number): number {
+  const product = imul(word, firstFactor);
+  return imul((product << rotation) | (product >>> (32 - rotation)), lastFactor);
 }
 
 function mixLanes(state: number[]): number[] {

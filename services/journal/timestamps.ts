@@ -1,4 +1,4 @@
-import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
 export const EPOCH_TIMESTAMP = new Date(0).toISOString();
@@ -10,7 +10,7 @@ export function getNextUpdatedAt(updatedAt: string, now: Date): string {
 
 /** Returns the local day of `date` as YYYY-MM-DD. */
 export function formatEntryDate(date: Date): string {
-  return format(date, "yyyy-MM-dd");
+  return formatISO(date, { representation: "date" });
 }
 
 /** Returns local midnight of `entryDate`. `new Date(entryDate)` would return UTC midnight. */
