@@ -70,19 +70,22 @@ export function restoreTombstones(journal: Journal, tombstones: Tombstone[]): Pr
 /** Restores the reflections and interpretations that were not deleted before their quote. */
 export function restoreChildRecords(writer: JournalWriter, tombstones: Quote[]): Promise<void> {
   const quotesById = new Map(tombstones.map((quote) => [quote.id, quote]));
-  const children = listChildTombstones(writer.records).filter(({ data }) => {
-    const quote = quotesById.get(data.quoteId);
-    return quote && isDeletedWithQuote(data, quote);
+  const children = listChildTombstones(writer.records).filter((child) => {
+    const quote = quotesById.get(child.data.quoteId);
+    return quote && isDeletedWithQuote(child.data, quote) && !hasLiveCopy(writer.records, child);
   });
   return writer.saveRecords(children.map((child) => restoreChildRecord(writer, child)));
 }
 
-/** Erases the content of deleted quotes and reflections, and of the quotes' deleted children. */
+/** Erases quotes and reflections. A reflection deleted before its quote stays restorable. */
 export function eraseTombstones(journal: Journal, tombstones: Tombstone[]): Promise<void> {
   return journal.runWrite(async ({ records, saveRecords }) => {
     const targets = findRestorable(records, tombstones);
-    const targetIds = new Set(targets.map(({ data }) => data.id));
-    const children = listChildTombstones(records).filter(({ data }) => targetIds.has(data.quoteId));
+    const targetsById = new Map(targets.map(({ data }) => [data.id, data]));
+    const children = listChildTombstones(records).filter(({ type, data }) => {
+      const quote = targetsById.get(data.quoteId);
+      return quote && (type === "interpretation" || isDeletedWithQuote(data, quote));
+    });
     await saveRecords(children.map(createDeletionMarker));
     await saveRecords(targets.map(createDeletionMarker));
   });
@@ -98,6 +101,16 @@ function findRestorable(records: JournalRecords, tombstones: Tombstone[]): Tombs
 function listChildTombstones(records: JournalRecords): ChildRecord[] {
   return [...records.listStored("reflection"), ...records.listStored("interpretation")].filter(
     ({ data }) => isRestorable(data),
+  );
+}
+
+/** A restored interpretation leaves its tombstone, which a repeated restore finds again. */
+function hasLiveCopy(records: JournalRecords, { type, data }: ChildRecord): boolean {
+  return (
+    type === "interpretation" &&
+    records
+      .getInterpretations(data.quoteId)
+      .some(({ kind, createdAt }) => kind === data.kind && createdAt === data.createdAt)
   );
 }
 

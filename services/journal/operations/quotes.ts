@@ -3,11 +3,13 @@ import type { Quote } from "@/types/records";
 import { isDeletionMarker } from "../deletionMarker";
 import type { Journal } from "../journal";
 import type { JournalRecords } from "../JournalRecords";
+import { isSameVersion } from "../mergeRecords";
 import { applyChanges, applyEdit, wrapRecords } from "../recordVersions";
 import { formatEntryDate } from "../timestamps";
 import { restoreChildRecords } from "./deletion";
 import { buildReflection, preserveUnseenText } from "./reflections";
-import { ensureTags } from "./tags";
+import { resolveField } from "./resolveField";
+import { ensureTags, resolveTagIds } from "./tags";
 
 export function getQuoteFields(records: JournalRecords, quote: Quote): QuoteFields {
   return {
@@ -37,12 +39,13 @@ export function addQuote(journal: Journal, fields: NewQuoteFields): Promise<Quot
       revisitCount: 0,
       editIds: [writer.generateId()],
     };
-    const note = { body: fields.note, entryDate: formatEntryDate(writer.now) };
-    const reflections = note.body ? [buildReflection(writer, quote.id, note)] : [];
-    await writer.saveRecords([
-      { type: "quote", data: quote },
-      ...wrapRecords("reflection", reflections),
-    ]);
+    // The quote first, so that an interruption never leaves the note under a placeholder.
+    await writer.saveRecords([{ type: "quote", data: quote }]);
+    if (fields.note) {
+      const note = { body: fields.note, entryDate: formatEntryDate(writer.now) };
+      const data = buildReflection(writer, quote.id, note);
+      await writer.saveRecords([{ type: "reflection", data }]);
+    }
     return quote;
   });
 }
@@ -54,32 +57,36 @@ export function addQuote(journal: Journal, fields: NewQuoteFields): Promise<Quot
 export function updateQuote(
   journal: Journal,
   id: string,
-  { values, baseValues }: Draft<QuoteFields>,
+  draft: Draft<QuoteFields>,
 ): Promise<void> {
   return journal.runWrite(async (writer) => {
-    const current = writer.records.getStored("quote", id)?.data;
-    if (!current) throw new Error(`No quote has id ${id}.`);
+    const record = writer.records.getStored("quote", id);
+    if (!record) throw new Error(`No quote has id ${id}.`);
 
-    const storedValues = isDeletionMarker(current)
-      ? baseValues
-      : getQuoteFields(writer.records, current);
-    const resolveField = <Name extends keyof QuoteFields>(name: Name): QuoteFields[Name] =>
-      JSON.stringify(values[name]) === JSON.stringify(baseValues[name])
-        ? storedValues[name]
-        : values[name];
+    const current = record.data;
+    const { values, baseValues } = draft;
+    // A deletion marker has no content, so the editor supplies all of it.
+    const isErased = isDeletionMarker(current);
+    const storedValues = isErased ? baseValues : getQuoteFields(writer.records, current);
     const changes = {
-      author: resolveField("author") || undefined,
-      source: resolveField("source") || undefined,
-      sourceLocation: resolveField("sourceLocation") || undefined,
-      isFavorite: resolveField("isFavorite"),
-      tagIds: await ensureTags(writer, resolveField("tagNames")),
+      text: resolveField(draft, storedValues, "text"),
+      author: resolveField(draft, storedValues, "author") || undefined,
+      source: resolveField(draft, storedValues, "source") || undefined,
+      sourceLocation: resolveField(draft, storedValues, "sourceLocation") || undefined,
+      isFavorite: resolveField(draft, storedValues, "isFavorite"),
+      tagIds: await resolveTagIds(writer, current.tagIds, {
+        values: values.tagNames,
+        baseValues: isErased ? [] : baseValues.tagNames,
+      }),
     };
+    const isEdit = changes.text !== current.text || current.deletedAt !== undefined;
+    // A save without a change must not win a merge by its `updatedAt`.
+    if (!isEdit && isSameVersion(record, { ...record, data: { ...current, ...changes } })) return;
 
-    const isEdit = values.text !== baseValues.text || current.deletedAt !== undefined;
-    if (isEdit) await preserveUnseenText(writer, current, [baseValues.text, values.text]);
+    await preserveUnseenText(writer, current, [baseValues.text, changes.text]);
     if (current.deletedAt) await restoreChildRecords(writer, [current]);
     const data = isEdit
-      ? applyEdit(current, { ...changes, text: values.text }, writer)
+      ? applyEdit(current, changes, writer)
       : applyChanges(current, changes, writer.now);
     await writer.saveRecords([{ type: "quote", data }]);
   });

@@ -1,9 +1,10 @@
 import type { Draft, ReflectionFields } from "@/types/forms";
 import type { Quote, Reflection } from "@/types/records";
-import { getRecordText } from "../deletionMarker";
+import { getRecordText, isDeletionMarker } from "../deletionMarker";
 import type { Journal, JournalWriter } from "../journal";
 import { applyChanges, applyEdit } from "../recordVersions";
 import { formatEntryDate } from "../timestamps";
+import { resolveField } from "./resolveField";
 
 export function buildReflection(
   { now, generateId }: JournalWriter,
@@ -39,17 +40,21 @@ export function addReflection(
 export function updateReflection(
   journal: Journal,
   id: string,
-  { values, baseValues }: Draft<ReflectionFields>,
+  draft: Draft<ReflectionFields>,
 ): Promise<void> {
   return journal.runWrite(async (writer) => {
     const current = writer.records.getStored("reflection", id)?.data;
     if (!current) throw new Error(`No reflection has id ${id}.`);
 
-    const { entryDate } = values.entryDate === baseValues.entryDate ? current : values;
-    const isEdit = values.body !== baseValues.body || current.deletedAt !== undefined;
-    if (isEdit) await preserveUnseenText(writer, current, [baseValues.body, values.body]);
+    const storedValues = isDeletionMarker(current) ? draft.baseValues : current;
+    const body = resolveField(draft, storedValues, "body");
+    const entryDate = resolveField(draft, storedValues, "entryDate");
+    const isEdit = body !== current.body || current.deletedAt !== undefined;
+    if (!isEdit && entryDate === current.entryDate) return;
+
+    await preserveUnseenText(writer, current, [draft.baseValues.body, body]);
     const data = isEdit
-      ? applyEdit(current, { entryDate, body: values.body }, writer)
+      ? applyEdit(current, { entryDate, body }, writer)
       : applyChanges(current, { entryDate }, writer.now);
     await writer.saveRecords([{ type: "reflection", data }]);
   });
@@ -67,6 +72,12 @@ export async function preserveUnseenText(
   const body = getRecordText(current);
   if (current.deletedAt || seenTexts.includes(body)) return;
   const quoteId = "quoteId" in current ? current.quoteId : current.id;
+  // An earlier attempt may have stored the copy and then failed.
+  const hasCopy = writer.records
+    .getReflections(quoteId)
+    .some((reflection) => reflection.id !== current.id && reflection.body === body);
+  if (hasCopy) return;
+
   const fields = { body, entryDate: formatEntryDate(writer.now) };
   const data: Reflection = { ...buildReflection(writer, quoteId, fields), origin: "syncConflict" };
   await writer.saveRecords([{ type: "reflection", data }]);

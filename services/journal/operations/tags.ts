@@ -1,3 +1,4 @@
+import type { Draft } from "@/types/forms";
 import type { Tag } from "@/types/records";
 import type { Journal, JournalWriter } from "../journal";
 import { applyChanges, wrapRecords } from "../recordVersions";
@@ -17,6 +18,23 @@ export async function ensureTags(writer: JournalWriter, names: string[]): Promis
   }
   await writer.saveRecords(wrapRecords("tag", newTags));
   return [...idsByKey.values()];
+}
+
+/**
+ * Returns `tagIds` with the names that the editor added and without those that it removed. Every
+ * other id stays, including one whose tag has not been pulled yet.
+ */
+export async function resolveTagIds(
+  writer: JournalWriter,
+  tagIds: string[],
+  { values, baseValues }: Draft<string[]>,
+): Promise<string[]> {
+  const addedNames = values.filter((name) => !baseValues.includes(name));
+  const removedIds = baseValues
+    .filter((name) => !values.includes(name))
+    .flatMap((name) => writer.records.getTagGroup(name)?.tagIds ?? []);
+  const keptIds = tagIds.filter((id) => !removedIds.includes(id));
+  return [...new Set([...keptIds, ...(await ensureTags(writer, addedNames))])];
 }
 
 export function addTagToQuotes(journal: Journal, quoteIds: string[], name: string): Promise<void> {
