@@ -4,10 +4,16 @@ import { createTaskQueue } from "@/services/taskQueue";
 import type { Draft } from "@/types/forms";
 import type { KeyValueStorage } from "@/types/storage";
 
+// At most 1 MB of UTF-8. Android can write a value above 2 MB, but cannot read it at the next launch.
+const MAX_SERIALIZED_LENGTH = 330_000;
+
 export interface DraftStore {
   listKeys(): string[];
   getDraft<Values>(key: string): Draft<Values> | undefined;
-  /** Stores `draft` under `key`, or removes the key when `draft` is undefined. Never rejects. */
+  /**
+   * Stores `draft` under `key`, or removes the key when `draft` is undefined. A draft that is too
+   * large to store leaves the previous one in place. Never rejects.
+   */
   setDraft<Values>(key: string, draft: Draft<Values> | undefined): Promise<void>;
 }
 
@@ -20,6 +26,7 @@ export async function loadDraftStore(storage: KeyValueStorage): Promise<DraftSto
     getDraft: <Values>(key: string) => drafts[key] as Draft<Values> | undefined,
     async setDraft(key, draft) {
       if (drafts[key] === draft) return;
+      if (JSON.stringify({ ...drafts, [key]: draft }).length > MAX_SERIALIZED_LENGTH) return;
       drafts[key] = draft;
       // The editor still holds the text after a failure, and reports it when Save fails too.
       await enqueueTask(() => writeValue(storage, DRAFTS_KEY, drafts)).catch(() => undefined);
