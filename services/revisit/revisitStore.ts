@@ -66,11 +66,12 @@ export function createRevisitStore(options: RevisitOptions): RevisitStore {
   journal.changeStore.subscribe(() => {
     const { mode, currentId, backIds, forwardIds } = store.getState();
     for (const id of chainIds) if (!isLive(id)) chainIds.delete(id);
+    const shownId =
+      currentId && isLive(currentId) ? currentId : pickId(mode, records.listLiveQuotes());
     setState({
-      currentId:
-        currentId && isLive(currentId) ? currentId : pickId(mode, records.listLiveQuotes()),
-      backIds: backIds.filter(isLive),
-      forwardIds: forwardIds.filter(isLive),
+      currentId: shownId,
+      backIds: removeRepeatedIds(backIds.filter(isLive), shownId),
+      forwardIds: removeRepeatedIds(forwardIds.filter(isLive), shownId),
     });
   });
 
@@ -107,4 +108,9 @@ export function createRevisitStore(options: RevisitOptions): RevisitStore {
       });
     },
   };
+}
+
+/** Returns the history stack without the ids that would show one quote twice in a row. */
+function removeRepeatedIds(stack: string[], currentId: string | undefined): string[] {
+  return stack.filter((id, index) => id !== (stack[index + 1] ?? currentId));
 }
