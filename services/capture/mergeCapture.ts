@@ -1,4 +1,4 @@
-import { formatQuote } from "@/services/text/formatQuote";
+import { formatAttribution, formatQuote } from "@/services/text/formatQuote";
 import { normalizeText } from "@/services/text/normalizeText";
 import type { CapturedQuote, NewQuoteFields } from "@/types/forms";
 
@@ -14,8 +14,9 @@ export function mergeCapture(
 ): Partial<NewQuoteFields> {
   const changes: Partial<NewQuoteFields> = { captureMethod: capture.captureMethod };
   const hasConflict = ATTRIBUTION_FIELDS.some((name) => {
-    const typedValue = normalizeText(values[name]).trim();
-    return typedValue && capture[name] && typedValue !== normalizeText(capture[name]);
+    const typedKey = getComparisonKey(name, values[name]);
+    const capturedKey = getComparisonKey(name, capture[name]);
+    return typedKey && capturedKey && typedKey !== capturedKey;
   });
   if (!hasConflict) {
     for (const name of ATTRIBUTION_FIELDS)
@@ -24,4 +25,9 @@ export function mergeCapture(
   const capturedText = hasConflict ? formatQuote(capture) : capture.text;
   changes.text = [values.text.trim(), capturedText].filter(Boolean).join("\n\n");
   return changes;
+}
+
+/** Normalizes the field as it is shown, so that the pages "72" and "p. 72" are equal. */
+function getComparisonKey(name: (typeof ATTRIBUTION_FIELDS)[number], value = ""): string {
+  return normalizeText(formatAttribution({ [name]: value.trim() }));
 }

@@ -5,6 +5,7 @@ import { joinBlocks } from "@/services/scan/joinBlocks";
 import type { CapturedQuote } from "@/types/forms";
 import type { PreparedImage } from "@/types/scan";
 import type { TextBlock } from "@/types/textReader";
+import { stripEnclosingQuotationMarks } from "./quotedSpans";
 
 export interface ScannedPage {
   image: PreparedImage;
@@ -28,8 +29,12 @@ export function createScanReview(page: ScannedPage, earlierQuote?: CapturedQuote
   if (!earlierQuote) {
     return { page, earlierQuote, selectedIndexes, selectionText: pageQuote.text, quote: pageQuote };
   }
-  const quote = earlierQuote.author || earlierQuote.source ? earlierQuote : pageQuote;
-  return selectLines({ page, earlierQuote, quote }, findOpeningIndexes(page.blocks));
+  const openingIndexes = findOpeningIndexes(page.blocks);
+  // The extracted attribution may belong to another passage of this page.
+  const isSamePassage = selectedIndexes.some((index) => openingIndexes.includes(index));
+  const hasAttribution = earlierQuote.author || earlierQuote.source;
+  const quote = isSamePassage && !hasAttribution ? pageQuote : earlierQuote;
+  return selectLines({ page, earlierQuote, quote }, openingIndexes);
 }
 
 /** Replaces the text, corrections included, with the text of `selectedIndexes`. */
@@ -38,7 +43,9 @@ export function selectLines(
   selectedIndexes: number[],
 ): ScanReview {
   const pageText = joinBlocks(review.page.blocks, selectedIndexes);
-  const text = appendNextPage(review.earlierQuote?.text ?? "", pageText);
+  const text = review.earlierQuote
+    ? stripEnclosingQuotationMarks(appendNextPage(review.earlierQuote.text, pageText))
+    : pageText;
   return { ...review, selectedIndexes, selectionText: text, quote: { ...review.quote, text } };
 }
 

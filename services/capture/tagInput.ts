@@ -4,13 +4,16 @@ import type { QuoteFormValues } from "@/types/forms";
 
 type TagInputState = Pick<QuoteFormValues, "tagNames" | "pendingTagName">;
 
+// Chinese, Japanese and Arabic keyboards type their own commas.
+const COMMA_PATTERN = /[,\uff0c\u3001\u060c]/;
+
 /**
  * Turns each name that a comma ends into a chip. An invalid name stays in the input with
  * everything after it, so that the user can correct it.
  */
 export function parseTagInput(tagNames: string[], input: string): TagInputState {
   const names = [...tagNames];
-  const parts = input.split(",");
+  const parts = input.split(COMMA_PATTERN);
   while (parts.length > 1) {
     const name = parts[0].trim();
     if (name && getTagNameError(name)) break;

@@ -19,6 +19,10 @@ export function formatAttribution(attribution: Attribution): string {
 
 /** Returns `“text” — Author, Title, p. 72`, the form that Paste splits again. */
 export function formatQuote(quote: Attribution & Pick<Quote, "text">): string {
+  // A title after the dash would be read as the author.
+  if (quote.source && !quote.author) {
+    return `“${quote.text}” (from ${formatSource({ ...quote, source: `“${quote.source}”` })})`;
+  }
   const attribution = formatAttribution(quote);
   return attribution ? `“${quote.text}” — ${attribution}` : quote.text;
 }
