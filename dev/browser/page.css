@@ -11,3 +11,10 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* A covered screen keeps its layout, as on a phone. Under the navigator's `display: none`,
+   FlashList measures each row as 0 px high, mounts thousands of rows and loses its position. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
