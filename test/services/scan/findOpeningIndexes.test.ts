@@ -10,12 +10,19 @@ const BODY_LINES = [
   "practise resignation.",
 ];
 
-it.each(["73", "WALDEN", "72 Walden", "Where I Lived, and What I Lived For"])(
-  "selects the first paragraph below the page header %j",
-  (header) => {
-    expect(findOpeningIndexes(createBlocks([header, "", "", ...BODY_LINES]))).toEqual([1, 2]);
-  },
-);
+it.each([
+  "73",
+  "WALDEN",
+  "72 Walden",
+  "Where I Lived, and What I Lived For",
+  "O PIONEERS!",
+  "WALDEN.",
+  "The art of paying attention",
+  "< Back to library",
+  "24 On the Origin of Species by Selection",
+])("selects the first paragraph below the page header %j", (header) => {
+  expect(findOpeningIndexes(createBlocks([header, "", "", ...BODY_LINES]))).toEqual([1, 2]);
+});
 
 it.each(["to teach.", "teach."])("selects the short last line %j of a paragraph", (line) => {
   expect(findOpeningIndexes(createBlocks([line, ...BODY_LINES.slice(2)]))).toEqual([0]);
