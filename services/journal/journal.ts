@@ -3,7 +3,7 @@ import { splitIntoBatches } from "@/services/splitIntoBatches";
 import { getBucketIndex, parseBucket, serializeBucket } from "@/services/storage/buckets";
 import { BUCKET_KEYS } from "@/services/storage/storageKeys";
 import { createTaskQueue } from "@/services/taskQueue";
-import type { JournalRecord, StoredRecord } from "@/types/records";
+import type { JournalRecord, RecordType, StoredRecord } from "@/types/records";
 import type { KeyValueStorage } from "@/types/storage";
 import { JournalRecords } from "./JournalRecords";
 
@@ -91,12 +91,15 @@ export async function loadJournal(services: JournalServices): Promise<Journal> {
     changedRecords: JournalRecord[],
     onProgress?: ProgressListener,
   ): Promise<void> {
-    const storedRecords = changedRecords.map((record) => ({
-      ...record,
-      isDirty: true,
-      cloudVersion: records.getStored(record.type, record.data.id)?.cloudVersion,
-    }));
-    return writeRecords(storedRecords, onProgress);
+    return writeRecords(changedRecords.map(markDirty), onProgress);
+  }
+
+  function markDirty<Type extends RecordType>({
+    type,
+    data,
+  }: JournalRecord<Type>): StoredRecord<Type> {
+    const cloudVersion = records.getStored(type, data.id)?.cloudVersion;
+    return { type, data, isDirty: true, cloudVersion };
   }
 
   return {

@@ -10,7 +10,7 @@ import { selectTopIds, type QuoteScores } from "./selectTopIds";
 
 const TAG_WEIGHT = 0.6;
 const WORD_WEIGHT = 0.4;
-const INDEX_BATCH_SIZE = 100;
+const INDEX_BATCH_SIZE = 250;
 const INDEXED_FIELDS = ["text", "author", "tagIds", "deletedAt"] as const;
 
 /** Scores quotes by shared tags and words. Quotes are indexed on first use and after a change. */

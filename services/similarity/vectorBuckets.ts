@@ -57,7 +57,8 @@ function getBucketKey(bucketIndex: number): string {
 }
 
 function encodeBase64(values: Int8Array): string {
-  return btoa(String.fromCharCode(...new Uint8Array(values)));
+  // A spread would run the array's iterator, which is several times slower.
+  return btoa(Reflect.apply(String.fromCharCode, undefined, new Uint8Array(values)));
 }
 
 function decodeBase64(base64: string): Int8Array {
