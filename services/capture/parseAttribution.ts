@@ -15,10 +15,12 @@ export interface Attribution {
 
 const MAX_NAME_WORD_COUNT = 7;
 const LEADING_DASH_PATTERN = /^\s*[-‒–—―~]+\s*/;
+const TRAILING_DASH_PATTERN = / ?[-‒–—―~]{1,3}$/;
 const LOCATION_PATTERN =
   /[, (]{1,3}((?:pp?\.|pp?\b|pg\.?|pages?|loc\.|locations?) ?\d+(?:[-–]\d+)?)\)?\.?$/i;
 // A comma before one of these suffixes belongs to the name.
-const AUTHOR_SEPARATOR_PATTERN = /, (?!(?:Jr|Sr|II|III|IV|Ph\.?D|M\.?D)\.?(?:,| \(|$))| [|·•—–] /i;
+const AUTHOR_SEPARATOR_PATTERN =
+  /, (?!(?:Jr|Sr|II|III|IV|Ph\.?D|M\.?D)\.?(?:,| \(|$))| [|·•—–/-] |: | (?=[“"][^“”"]+[”"]$)/i;
 const PARENTHESIZED_SOURCE_PATTERN = /^([^,(]+(?:, [JS]r\.?)?) \(([^()]+)\)$/;
 const TITLE_BY_AUTHOR_PATTERN = /^(?:from )?([^,]+|["“].+["”]),? by (.+)$/;
 // A period after an initial or an abbreviation such as "Jr." is kept.
@@ -49,6 +51,11 @@ export function isAttributionWithinLimits(attribution: Attribution): boolean {
   );
 }
 
+/** Removes the quotation marks or the Markdown emphasis around `title`. */
+function stripTitleMarks(title: string): string {
+  return stripEnclosingQuotationMarks(title).replace(/^([*_])([^*_]+)\1$/, "$2");
+}
+
 function splitAuthorAndSource(credit: string): { author: string; source?: string } {
   const parenthesized = PARENTHESIZED_SOURCE_PATTERN.exec(credit);
   if (parenthesized) return { author: parenthesized[1], source: parenthesized[2] };
@@ -74,11 +81,14 @@ function splitAuthorAndSource(credit: string): { author: string; source?: string
 export function parseAttribution(line: string): (Attribution & { author: string }) | undefined {
   const text = collapseWhitespace(line.replace(LEADING_DASH_PATTERN, "")).trim();
   const location = LOCATION_PATTERN.exec(text);
-  const credit = text.slice(0, location?.index).replace(/,$/, "");
+  const credit = text
+    .slice(0, location?.index)
+    .replace(/,$/, "")
+    .replace(TRAILING_DASH_PATTERN, "");
   const { author, source } = splitAuthorAndSource(credit.replace(FINAL_PERIOD_PATTERN, "$1"));
   const attribution = {
     author,
-    source: source && stripEnclosingQuotationMarks(source),
+    source: source && stripTitleMarks(source),
     sourceLocation: location?.[1],
   };
   return /\p{L}/u.test(author) && isAttributionWithinLimits(attribution) ? attribution : undefined;

@@ -1,8 +1,8 @@
-import type { Attribution } from "@/services/capture/parseAttribution";
+import { type Attribution, isPersonName } from "@/services/capture/parseAttribution";
 
 // Each pattern matches the citation that a reading app appends to copied text.
 const APPLE_BOOKS_PATTERN =
-  /\nExcerpt From:?\n+(.+)\n+(.+)(?:\n+https?:\S+)?(?:\n+This material may be protected.*)?$/i;
+  /\nExcerpt From:?\n+(.+)(?:\n+(?!https?:|This material may)(.+))?(?:\n+https?:\S+)?(?:\n+This material may be protected.*)?$/i;
 const APPLE_BOOKS_INLINE_PATTERN =
   /\nExcerpt From: (.+?)\.? [“"](.+?)\.?[”"]\.? (?:Apple Books|iBooks)\.?(?:\s+https?:\S+|\s+This material may be protected.*)*$/i;
 const KINDLE_PATTERN = /\n(.+)\. Kindle Edition\.?$/;
@@ -23,11 +23,12 @@ function reorderKindleAuthors(authors: string): string {
   return names.join(", ");
 }
 
-/** Parses "Surname, Given. Title (p. 12). Publisher". */
-function parseKindleCitation(citation: string): Attribution {
+/** Parses "Surname, Given. Title (p. 12). Publisher". Returns undefined for other text. */
+function parseKindleCitation(citation: string): Attribution | undefined {
   const fields = KINDLE_AUTHOR_PATTERN.exec(citation);
-  if (!fields) return { source: citation };
+  if (!fields) return undefined;
   const [, authors, publication] = fields;
+  if (!authors.includes(", ") && !isPersonName(authors)) return undefined;
   const location = KINDLE_LOCATION_PATTERN.exec(publication);
   return {
     author: reorderKindleAuthors(authors),
@@ -48,6 +49,6 @@ export function splitReaderCitation(text: string): (Attribution & { text: string
   if (inline) return { text: text.slice(0, inline.index), author: inline[1], source: inline[2] };
 
   const kindle = KINDLE_PATTERN.exec(text);
-  if (kindle) return { text: text.slice(0, kindle.index), ...parseKindleCitation(kindle[1]) };
-  return undefined;
+  const attribution = kindle && parseKindleCitation(kindle[1]);
+  return attribution ? { text: text.slice(0, kindle.index), ...attribution } : undefined;
 }

@@ -9,6 +9,16 @@ it.each([
   ["a separate line", "Simplify, simplify.\r\n\r\n~ Henry David Thoreau, Walden\r\n"],
   ["Goodreads", "“Simplify, simplify.”\n  ― Henry David Thoreau, Walden"],
   ["Goodreads with a wrapped title", "“Simplify, simplify.”\n― Henry David Thoreau,\n  Walden"],
+  ["Goodreads with a lone dash", "“Simplify, simplify.”\n ―\n Henry David Thoreau,\n Walden"],
+  ["a colon before the title", "“Simplify, simplify.” – Henry David Thoreau: Walden"],
+  ["a hyphen before the title", "“Simplify, simplify.” - Henry David Thoreau - Walden"],
+  ["a quoted title with no comma", "“Simplify, simplify.” — Henry David Thoreau “Walden”"],
+  ["a Markdown title", "“Simplify, simplify.” — Henry David Thoreau, *Walden*"],
+  ["dashes on both sides", "“Simplify, simplify.” ~ Henry David Thoreau, Walden ~"],
+  [
+    "zero-width characters",
+    "\u200e“Simplify, simplify.”\u2028\u200e— Henry David Thoreau, Walden\u200b",
+  ],
   [
     "Apple Books",
     "“Simplify, simplify.”\n\nExcerpt From\nWalden\nHenry David Thoreau\nhttps://books.example/1\nThis material may be protected by copyright.",
@@ -34,11 +44,30 @@ it.each([
 it.each([
   ["Wonder.\n\nChesterton, G. K.. Orthodoxy (p. 3). Kindle Edition.", "G. K. Chesterton"],
   ["Wonder.\n\nChesterton, G. K. Orthodoxy (p. 3). Kindle Edition.", "G. K. Chesterton"],
+  ["Wonder.\n\nPlato. Theaetetus (p. 3). Kindle Edition.", "Plato"],
   ["Keep moving. — Martin Luther King, Jr.", "Martin Luther King, Jr."],
   ["“Love is an action.”\n― bell hooks, All About Love", "bell hooks"],
+  ["“Fall seven times, stand up eight.” — Japanese proverb", "Japanese proverb"],
   ["“Wait. — No, go.” — Jane Austen", "Jane Austen"],
 ])("reads the author in %j", (pastedText, author) => {
   expect(splitPastedQuote(pastedText).author).toBe(author);
+});
+
+it.each([
+  ['"Go on."\n https://quotes.example/1', undefined],
+  ["“Go on.” — Seneca https://quotes.example/1", "Seneca"],
+])("takes the link in %j as the source", (pastedText, author) => {
+  expect(splitPastedQuote(pastedText)).toEqual({
+    text: "Go on.",
+    author,
+    source: "https://quotes.example/1",
+  });
+});
+
+it("reads an Apple Books citation that has no author", () => {
+  const pastedText =
+    "“Go on.”\n\nExcerpt From\nBeowulf\nThis material may be protected by copyright.";
+  expect(splitPastedQuote(pastedText)).toEqual({ text: "Go on.", source: "Beowulf" });
 });
 
 it("keeps the line breaks of a poem", () => {
@@ -57,6 +86,10 @@ it.each([
   "— Qui est là ?\n— Marie",
   "Pack:\n- Boots",
   "“A quotation with no author.”",
+  "“One.” — Mark Twain\n“Two.” — Oscar Wilde",
+  "“One.” — Mark Twain, Letters. “Two.” — Oscar Wilde",
+  "Read this next.\nI gave up on the paperback. Kindle Edition.",
+  "Read this next.\nIt was cheap. I like it. Kindle Edition.",
   "— Seneca",
   "",
 ])("returns %j whole", (pastedText) => {
