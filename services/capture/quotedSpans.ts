@@ -18,6 +18,8 @@ const OPENING_CONTEXT_PATTERN = /[\s([—–:：，。]/;
 const ELISION_PATTERN = /^(?:tis|twas|em|til|cause|\d\ds)\b/i;
 // An apostrophe after these letters may be a plural possessive or a dropped "g".
 const APOSTROPHE_CONTEXT_PATTERN = /(?:s|in)$/i;
+const DOUBLE_MARK_PATTERN = /[“”"„«»]/g;
+const EDGE_MARK_PATTERN = /^[“"„«] ?| ?[”"»]$/;
 
 function isOpeningMark(text: string, index: number): boolean {
   const mark = text[index];
@@ -44,6 +46,8 @@ function findCloseIndex(text: string, openIndex: number): number | undefined {
       if (text[index - 1] !== "\n") depth++;
     } else if (closingMarks.includes(character)) {
       if (WORD_CHARACTER_PATTERN.test(text.charAt(index + 1))) continue;
+      // A mark that starts a line closes nothing. Bullets are often recognised as guillemets.
+      if (text[index - 1] === "\n" && index < text.length - 1) continue;
       if (isSingle && APOSTROPHE_CONTEXT_PATTERN.test(text.slice(index - 2, index))) {
         apostropheIndex = index;
       } else if (--depth === 0) {
@@ -73,6 +77,13 @@ export function findQuotedSpans(text: string): QuotedSpan[] {
 
 export function isEnclosedInQuotationMarks(text: string): boolean {
   return isOpeningMark(text, 0) && findCloseIndex(text, 0) === text.length - 1;
+}
+
+/** Removes a mark whose partner is on another page or was not recognised. */
+export function stripUnpairedMark(text: string): string {
+  const isUnclosed = isOpeningMark(text, 0) && findCloseIndex(text, 0) === undefined;
+  if (isUnclosed && /^‘\p{Lu}/u.test(text)) return text.slice(1);
+  return text.match(DOUBLE_MARK_PATTERN)?.length === 1 ? text.replace(EDGE_MARK_PATTERN, "") : text;
 }
 
 /** Removes one pair of quotation marks, if that pair encloses the whole of `text`. */

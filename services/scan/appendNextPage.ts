@@ -1,3 +1,4 @@
+import { stripUnpairedMark } from "@/services/capture/quotedSpans";
 import { joinWrappedText } from "@/services/scan/joinWrappedText";
 import { isUppercaseStart } from "@/services/scan/textShape";
 
@@ -15,6 +16,9 @@ export function appendNextPage(earlierText: string, nextPageText: string): strin
   const [nextParagraph] = nextText.split("\n\n");
   const isVerseBreak =
     isVerse(lastParagraph) || (isVerse(nextParagraph) && isUppercaseStart(nextText));
-  if (isVerseBreak && !text.endsWith("-")) return `${text}\n${nextText}`;
-  return joinWrappedText(text, nextText, `${text}\n${nextText}`);
+  const bothPages = `${text}\n${nextText}`;
+  // Extraction removed the opening mark of a quotation that only this page closes.
+  return stripUnpairedMark(
+    isVerseBreak && !text.endsWith("-") ? bothPages : joinWrappedText(text, nextText, bothPages),
+  );
 }

@@ -19,6 +19,7 @@ import {
 import {
   countLetters,
   countWords,
+  isMetadata,
   isNoise,
   isSentenceEnd,
   isTitleCase,
@@ -32,20 +33,29 @@ export interface ScannedAttribution extends Attribution {
 const MAX_DASH_GAP_HEIGHTS = 6;
 const MAX_NAME_GAP_HEIGHTS = 3;
 const MAX_SOURCE_GAP_HEIGHTS = 1.5;
-// A right-aligned name may lie beyond the ragged edge of the quote.
-const MAX_OVERHANG_EMS = 6;
 const LARGER_FONT_RATIO = 1.15;
 const SMALLER_FONT_RATIO = 0.9;
 const MIN_LETTER_COUNT = 3;
+const MAX_NAME_NEIGHBOR_COUNT = 2;
 const MAX_CREDIT_WORD_COUNT = 2;
-const BYLINE_OR_EXCLAMATION_PATTERN = /^by |[!?]$/i;
+const CLOSED_TITLE_PATTERN = /\p{L}[)”"]$/u;
+const BYLINE_OR_EXCLAMATION_PATTERN = /^by | by the |[!?]$/i;
 
 function findLineBelow(anchor: Line, lines: Line[]): Line | undefined {
-  const rightLimit = anchor.right + MAX_OVERHANG_EMS * anchor.fontSize;
-  return lines
+  const textLines = lines.filter((line) => countLetters(line.text) >= MIN_LETTER_COUNT);
+  // A right-aligned credit may lie beyond the end of `anchor`, but not in the next column.
+  const nextColumnLeft = Math.min(
+    ...textLines
+      .filter((line) => line.left > anchor.right && line.bottom > anchor.top)
+      .filter((line) => getCenterY(line) < anchor.bottom)
+      .map((line) => line.left),
+  );
+  return textLines
     .filter((line) => getCenterY(line) > anchor.bottom && line.right > anchor.left)
-    .filter((line) => line.left < (isDashPrefixed(line.text) ? rightLimit : anchor.right))
-    .filter((line) => countLetters(line.text) >= MIN_LETTER_COUNT)
+    .filter(
+      (line) =>
+        line.left < anchor.right || (isDashPrefixed(line.text) && line.right < nextColumnLeft),
+    )
     .sort((a, b) => a.top - b.top)[0];
 }
 
@@ -53,8 +63,8 @@ function isAligned(a: Line, b: Line): boolean {
   return isLeftAligned(a, b) || isCenterAligned(a, b) || isRightAligned(a, b);
 }
 
-function isInRow(line: Line, lines: Line[]): boolean {
-  return lines.some((other) => other !== line && isSameRow(other, line));
+function countRowNeighbors(line: Line, lines: Line[]): number {
+  return lines.filter((other) => other !== line && isSameRow(other, line)).length;
 }
 
 function isListItem(line: Line, lines: Line[]): boolean {
@@ -66,13 +76,15 @@ function isListItem(line: Line, lines: Line[]): boolean {
 function readCredit(line: Line, quote: Paragraph, lines: Line[]): string {
   const next = findLineBelow(line, lines);
   if (!next || !isAligned(line, next) || isDashPrefixed(next.text)) return line.text;
+  if (CLOSED_TITLE_PATTERN.test(line.text)) return line.text;
   if (next.top - line.bottom > MAX_SOURCE_GAP_HEIGHTS * getHeight(line)) return line.text;
+  if (line.text.endsWith(",") && !isMetadata(next.text)) return `${line.text} ${next.text}`;
   if (isNoise(next.text.replace(/,? \(?\d{4}\)?$/, ""))) return line.text;
 
-  if (/(?:,| \p{Ll}{1,3})$/u.test(line.text)) return `${line.text} ${next.text}`;
+  if (/ \p{Ll}{1,3}$/u.test(line.text)) return `${line.text} ${next.text}`;
   const source = parseAttribution(line.text)?.source;
   if (!source) {
-    return isTitleCase(next.text) && !isInRow(next, lines)
+    return isTitleCase(next.text) && countRowNeighbors(next, lines) === 0
       ? `${line.text}, ${next.text}`
       : line.text;
   }
@@ -94,13 +106,16 @@ function isSignature(line: Line, quote: Paragraph, lines: Line[]): boolean {
   if (!isTitleCase(line.text) || BYLINE_OR_EXCLAMATION_PATTERN.test(line.text)) return false;
   if (line.fontSize > LARGER_FONT_RATIO * quote.fontSize) return false;
   if (isHeadingOfNextText(line, quote, lines)) return false;
+  // A name may have an avatar or a control beside it, but a fuller row is a toolbar.
+  const neighborCount = countRowNeighbors(line, lines);
+  if (neighborCount > MAX_NAME_NEIGHBOR_COUNT) return false;
   const isSmaller = line.fontSize < SMALLER_FONT_RATIO * quote.fontSize;
   if (line.text.includes(" ")) return isSmaller || isAligned(line, quote);
 
   // A single word needs more evidence, because it may be a button or a short reply.
   const isSetApart =
     isSmaller || isCenterAligned(line, quote) || isEnclosedInQuotationMarks(quote.text);
-  return isSetApart && isAligned(line, quote) && !isInRow(line, lines) && !isSentenceEnd(line.text);
+  return isSetApart && isAligned(line, quote) && neighborCount === 0 && !isSentenceEnd(line.text);
 }
 
 /** Reads the attribution below `quote`: a name after a dash, or a full name that stands alone. */
@@ -124,7 +139,7 @@ export function findAttribution(
   const isShortCredit =
     countWords(author) <= MAX_CREDIT_WORD_COUNT &&
     !isSentenceEnd(line.text) &&
-    isSentenceEnd(quote.text);
+    (quote.isVerse || isSentenceEnd(quote.text));
   const isAttribution = hasDash
     ? (isPersonName(author) || isShortCredit) && !isListItem(line, lines)
     : isPersonName(author) && !isNoise(author) && isSignature(line, quote, lines);

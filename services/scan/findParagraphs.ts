@@ -9,6 +9,7 @@ import {
   createLines,
   isCentered,
   isForcedBreak,
+  isIndented,
   isLeftAligned,
   type Line,
   mergeLines,
@@ -18,6 +19,7 @@ import { mergeRowFragments } from "@/services/scan/mergeRowFragments";
 import {
   isAllCapitals,
   isContinuation,
+  isFieldRow,
   isHeading,
   isLowercaseStart,
   isMetadata,
@@ -49,6 +51,7 @@ function splitAtAttributions(lines: Line[]): Line[][] {
 
 function splitAtMetadata(lines: Line[]): Line[][] {
   return splitLines(lines, (index) => {
+    if (isFieldRow(lines[index - 1].text) || isFieldRow(lines[index].text)) return true;
     const isMidSentence = lines.slice(index, index + 2).some(({ text }) => isLowercaseStart(text));
     return isMetadata(lines[index].text) && !isMidSentence;
   });
@@ -60,7 +63,9 @@ function isLeadingNoise({ text }: Line, nextLine: Line): boolean {
 
 function isTrailingNoise({ text }: Line, previousLine: Line): boolean {
   if (isSentenceEnd(text)) return false;
-  return isMetadata(text) || (isNoise(text) && isSentenceEnd(previousLine.text));
+  // No sentence starts with a lone lowercase word, which is therefore a misread icon.
+  const isStray = isNoise(text) || /^\p{Ll}{1,4}$/u.test(text);
+  return isMetadata(text) || (isStray && isSentenceEnd(previousLine.text));
 }
 
 /** Separates noise at the top and bottom of a group. A similar line inside a sentence stays. */
@@ -88,8 +93,7 @@ function splitProse(lines: Line[]): Line[][] {
 
     const isForced = isForcedBreak(previousLine, line, margin);
     if (isSentenceEnd(previousLine.text)) {
-      const isIndented = nextLine && line.left > nextLine.left && !isLeftAligned(line, nextLine);
-      return isForced || isIndented || !isLeftAligned(previousLine, line);
+      return isForced || isIndented(line, previousLine) || (nextLine && isIndented(line, nextLine));
     }
     const isAfterHeadingOrLeadIn = index === 1 || previousLine.text.endsWith(":");
     return (

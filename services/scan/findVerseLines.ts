@@ -1,7 +1,9 @@
 import {
   isCentered,
   isForcedBreak,
+  isIndented,
   isLeftAligned,
+  isRightAligned,
   type Line,
   mergeLines,
   splitLines,
@@ -18,7 +20,8 @@ import {
 
 const MAX_ROWS_PER_VERSE_LINE = 2;
 const MIN_FORCED_BREAK_COUNT = 2;
-const MIN_FORCED_BREAK_SHARE = 0.6;
+const MIN_FORCED_BREAK_SHARE = 0.4;
+const MIN_STANZA_LINE_COUNT = 4;
 
 /** Returns the lines before each line break for which `isMatch` is true. */
 function findLinesBeforeBreaks(
@@ -30,16 +33,34 @@ function findLinesBeforeBreaks(
 
 /** Returns whether `nextLine` starts with a capital that grammar does not require. */
 function isVerseCapital({ text }: Line, nextLine: Line): boolean {
-  return !isSentenceEnd(text) && !isHeading(text) && !/^I\b/.test(nextLine.text);
+  return !isSentenceEnd(text) && !isHeading(text) && !/^(?:I\b|[“"„«])/.test(nextLine.text);
+}
+
+/** Returns whether the first line is indented and full, like the start of a prose paragraph. */
+function hasParagraphIndent(lines: Line[]): boolean {
+  const [first, second] = lines;
+  return isIndented(first, second) && isRightAligned(first, mergeLines(lines));
+}
+
+/** Returns whether every second line is indented, as in a ballad. */
+function hasAlternatingIndents(lines: Line[]): boolean {
+  return (
+    lines.length >= MIN_STANZA_LINE_COUNT &&
+    isIndented(lines[1], lines[0]) &&
+    lines.every((line, index) => isLeftAligned(line, lines[index % 2]))
+  );
 }
 
 function isCapitalizedVerse(lines: Line[]): boolean {
+  if (lines.length < 2 || hasParagraphIndent(lines)) return false;
   if (!lines.every(({ text }) => isUppercaseStart(text))) return false;
   if (lines.every(({ text }) => isTitleCase(text))) return false;
+  if (hasAlternatingIndents(lines)) return true;
   const endedLines = findLinesBeforeBreaks(lines, isVerseCapital);
   // One such capital may be a proper noun, unless the line before it ends a clause.
   return (
-    endedLines.length > 1 || endedLines.some(({ text }) => lines.length > 3 || /[,;—]$/.test(text))
+    endedLines.length > 1 ||
+    endedLines.some(({ text }) => lines.length >= MIN_STANZA_LINE_COUNT || /[,;—]$/.test(text))
   );
 }
 
@@ -51,9 +72,18 @@ function isOneSentencePerLine(lines: Line[]): boolean {
   );
 }
 
+/** Wrapped prose is unlikely to break at punctuation several times in a row. */
+function isOneClausePerLine(lines: Line[]): boolean {
+  return (
+    lines.length >= MIN_STANZA_LINE_COUNT &&
+    lines.some(({ text }) => /[,;]$/.test(text)) &&
+    lines.every((line) => /[,;:.!?]$/.test(line.text) && isLeftAligned(line, lines[0]))
+  );
+}
+
 /** Returns the lines of a stanza, with wrapped lines rejoined, or undefined if `lines` is prose. */
 export function findVerseLines(lines: Line[]): Line[] | undefined {
-  if (isCapitalizedVerse(lines)) return lines;
+  if (isCapitalizedVerse(lines) || isOneClausePerLine(lines)) return lines;
   // A centred poster breaks its lines for balance.
   if (isCentered(lines)) return undefined;
 
@@ -62,10 +92,12 @@ export function findVerseLines(lines: Line[]): Line[] | undefined {
     isForcedBreak(line, next, margin),
   );
   if (shortLines.length > 0 && isOneSentencePerLine(lines)) return lines;
-  const brokenLines = shortLines.filter((line) => !isSentenceEnd(line.text));
+  const brokenLines = shortLines.filter(
+    (line) => !isSentenceEnd(line.text) && !line.text.endsWith(":"),
+  );
 
   // A verse line too long for the page leaves a short remainder that starts in lowercase.
-  if (brokenLines.some((line) => isLowercaseStart(line.text) && !line.text.endsWith(":"))) {
+  if (brokenLines.some((line) => isLowercaseStart(line.text))) {
     const runs = splitLines(
       lines,
       (i) => isUppercaseStart(lines[i].text) || isForcedBreak(lines[i - 1], lines[i], margin),
@@ -75,8 +107,10 @@ export function findVerseLines(lines: Line[]): Line[] | undefined {
     if (isShort && isCapitalizedVerse(unwrappedLines)) return unwrappedLines;
   }
 
-  // A single word on its own line also occurs in prose, for emphasis.
-  const phraseCount = brokenLines.filter((line) => countWords(line.text) > 1).length;
+  // Prose also has short lines: a heading, or a single word set apart for emphasis.
+  const phraseCount = brokenLines.filter(
+    (line) => countWords(line.text) > 1 && !isHeading(line.text),
+  ).length;
   const minPhraseCount = Math.max(
     MIN_FORCED_BREAK_COUNT,
     MIN_FORCED_BREAK_SHARE * (lines.length - 1),

@@ -6,7 +6,15 @@ import {
   type Line,
   splitLines,
 } from "@/services/scan/lineGeometry";
-import { isContinuation, isNoise, isSentenceEnd, isSymbolic } from "@/services/scan/textShape";
+import {
+  isAllCapitals,
+  isContinuation,
+  isHeading,
+  isMetadata,
+  isNoise,
+  isSentenceEnd,
+  isSymbolic,
+} from "@/services/scan/textShape";
 
 // The pitch is the vertical distance from one line to the next.
 const MIN_PITCH_HEIGHTS = 0.25;
@@ -17,9 +25,10 @@ const MID_SENTENCE_PITCH_RATIO = 1.5;
 
 const MAX_FONT_SIZE_RATIO = 1.2;
 // The estimate is rough for a short line, and too large for a loosely justified one.
-const MAX_MID_SENTENCE_FONT_SIZE_RATIO = 2;
+const MAX_MID_SENTENCE_FONT_SIZE_RATIO = 1.7;
 const MIN_HEIGHT_RATIO = 1.08;
 const DESCENDER_HEIGHT_RATIO = 1.2;
+const NO_ASCENDER_PATTERN = /^[acegm-z .,;:-]+$/;
 
 function getRatio(a: number, b: number): number {
   return Math.max(a, b) / Math.min(a, b);
@@ -65,22 +74,33 @@ function splitAtFontChanges(lines: Line[]): Line[][] {
     const isConfirmedByHeight =
       line.fontSize > fontSize === getHeight(line) > height &&
       getRatio(getHeight(line), height) > MIN_HEIGHT_RATIO;
+    const isSentenceOpen =
+      run.length > 1 && !isSentenceEnd(previousLine.text) && !isMetadata(previousLine.text);
     const isMidSentence =
-      isContinuation(previousLine.text, line.text) ||
-      (run.length > 1 && !isSentenceEnd(previousLine.text) && isSentenceEnd(line.text));
+      isContinuation(previousLine.text, line.text) || (isSentenceOpen && isSentenceEnd(line.text));
     const maxRatio = isMidSentence ? MAX_MID_SENTENCE_FONT_SIZE_RATIO : MAX_FONT_SIZE_RATIO;
     return isConfirmedByHeight && getRatio(line.fontSize, fontSize) > maxRatio;
   });
+}
+
+/** Returns whether the distance to this line shows the line spacing of the body text. */
+function isPitchReference({ text }: Line): boolean {
+  if (isNoise(text) || (isHeading(text) && !isAllCapitals(text))) return false;
+  // A line such as "away." has a low box, which understates the pitch to the next line.
+  return !NO_ASCENDER_PATTERN.test(text);
 }
 
 function splitAtGaps(lines: Line[]): Line[][] {
   // Skew, ascenders and descenders move one edge of a box, so the two edges bound the true pitch.
   const pitches = lines.slice(1).map((line, index) => {
     const edgeDistances = [line.top - lines[index].top, line.bottom - lines[index].bottom];
-    const isBodyText = !isNoise(line.text) && !isNoise(lines[index].text);
-    return { min: Math.min(...edgeDistances), max: Math.max(...edgeDistances), isBodyText };
+    const isReference = isPitchReference(line) && isPitchReference(lines[index]);
+    return { min: Math.min(...edgeDistances), max: Math.max(...edgeDistances), isReference };
   });
-  const linePitch = Math.min(...pitches.filter((pitch) => pitch.isBodyText).map(({ max }) => max));
+  const referencePitches = pitches.filter(({ isReference }) => isReference);
+  const linePitch = Math.min(
+    ...(referencePitches.length > 0 ? referencePitches : pitches).map(({ max }) => max),
+  );
   return splitLines(lines, (index) => {
     const ratio = isContinuation(lines[index - 1].text, lines[index].text)
       ? MID_SENTENCE_PITCH_RATIO

@@ -10,7 +10,11 @@ const SUFFIX_PATTERN = /^(?:ish|less|ness|hood|ing|ly$|e[rd]s?$|est$|ary$|way|fo
 const COMPOUND_PATTERNS = [
   /^(?:self|well|half|all|old|long|two|three|first|second|third|middle|open|much|best)-/,
   /^(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)-/,
-  /^.{3,}-(?:fashioned|minded|hearted|looking|eyed|tempered|natured|haired|term|class|century)$/,
+  // A modifier and a participle, such as "ill-advised" or "hard-working".
+  /^(?:ill|hard|high|low|good|deep|far|full|slow|fast|never)-(?!light).{3,}(?:ed|ing)$/,
+  /^(?!over-).{3,}-(?:fashioned|minded|hearted|looking|eyed|tempered|natured|haired|witted)$/,
+  /^.{4,}-(?:lived|known|term|class|century)$/,
+  /^great-(?:grand|aunt|uncle)/,
   /^so-called$/,
   // Hyphenation never leaves a single letter, as in "x-ray".
   /^.-/,

@@ -37,10 +37,15 @@ function estimateWidthInEms(text: string): number {
   return width;
 }
 
+/** A leading dash may be recognised as an underscore, and a low quotation mark as commas. */
+function restoreLeadingMark(text: string): string {
+  return text.replace(/^_+(?= \p{Lu})/u, "—").replace(/^,,?(?=\p{Lu})/u, "„");
+}
+
 /** Returns one line for each block that has text. */
 export function createLines(blocks: TextBlock[]): Line[] {
   return blocks.flatMap(({ text: rawText, box }, index) => {
-    const text = collapseWhitespace(rawText).trim();
+    const text = restoreLeadingMark(collapseWhitespace(rawText).trim());
     if (text === "") return [];
     return {
       text,
@@ -94,6 +99,10 @@ function isWithinAlignmentTolerance(offset: number, a: Line, b: Line): boolean {
 
 export function isLeftAligned(a: Line, b: Line): boolean {
   return isWithinAlignmentTolerance(a.left - b.left, a, b);
+}
+
+export function isIndented(line: Line, reference: Line): boolean {
+  return line.left > reference.left && !isLeftAligned(line, reference);
 }
 
 export function isRightAligned(a: Line, b: Line): boolean {

@@ -10,8 +10,10 @@ import {
 import { isLowercaseStart, isMetadata } from "@/services/scan/textShape";
 
 const MAX_WORD_GAP_EMS = 7;
+const MAX_LONE_WORD_GAP_EMS = 2;
 const MAX_HEIGHT_RATIO = 2;
 const MAX_NEIGHBOR_DISTANCE_HEIGHTS = 2.2;
+const MID_SENTENCE_WORD_PATTERN = /^\p{Ll}{2,}[,;-]?$/u;
 
 function isSameLine(first: Line, second: Line, lines: Line[]): boolean {
   if (!isSameRow(first, second)) return false;
@@ -22,6 +24,9 @@ function isSameLine(first: Line, second: Line, lines: Line[]): boolean {
   if ([first, second].some(({ text }) => isMetadata(text) || !/\p{L}/u.test(text))) return false;
   // A control beside an attribution is not part of it.
   if (isDashPrefixed(first.text) && !isLowercaseStart(second.text)) return false;
+  // One word from the middle of a sentence is too short to be a line of another column.
+  if (MID_SENTENCE_WORD_PATTERN.test(second.text) && gap < MAX_LONE_WORD_GAP_EMS * first.fontSize)
+    return true;
   // A neighbouring line crosses a gap between words, but not a gutter between columns.
   return lines.some(
     (line) =>

@@ -4,8 +4,12 @@ const MAX_COUNTER_WORD_COUNT = 5;
 const MAX_METADATA_LOWERCASE_WORD_COUNT = 3;
 const MAX_MINOR_WORD_LENGTH = 4;
 const SENTENCE_END_PATTERN = /[.!?…。！？؟।] ?[”"’'»«“」』)\]]*$/;
-// A handle, a hashtag, an address, a clock time or a separator between fields.
-const METADATA_PATTERN = /[@#]\w|\w[_/]\w|[a-z]{2}\.[a-z]{2}|\d:\d\d| [·•|] |^tags:/;
+// A paragraph may end with a line such as "it." or "1984.".
+const SHORT_LAST_WORD_PATTERN = /^(?:\p{Ll}{2}|\d{4})[.!?][”"’]?$/u;
+// A handle, or a separator between fields. A middle dot is often recognised as a hyphen.
+const FIELD_PATTERN = /@\w|\w_\w| [·•] |\d - \p{Lu}| - \d+[a-z]\b/u;
+// A hashtag, an address, a clock time or a bar, all of which also occur in sentences.
+const METADATA_PATTERN = /#\w|\w\/\w|[a-z]{2}\.[a-z]{2}|\d:\d\d| \| |^tags:/;
 const CONTROL_LABEL_PATTERN =
   /^(?:(?:read|see|show|view|learn) (?:more|all)|(?:sign|log) (?:in|up)|(?:share|copy|save|add|send|next|previous|continue|follow|like|reply|comments?|repost|subscribe|done|close|delivered|advertisement|sponsored)(?: \S+)?)$/i;
 
@@ -52,14 +56,24 @@ export function isContinuation(text: string, nextText: string): boolean {
 
 /** Returns whether `text` has too few letters to be words, like a number or a misread icon. */
 export function isSymbolic(text: string): boolean {
+  if (SHORT_LAST_WORD_PATTERN.test(text)) return false;
   const letterCount = countLetters(text);
   return letterCount < MIN_LETTER_COUNT || letterCount < MIN_LETTER_SHARE * text.length;
 }
 
+function countLowercaseWords(text: string): number {
+  return text.split(" ").filter((word) => /^\p{Ll}+[,.]?$/u.test(word)).length;
+}
+
 export function isMetadata(text: string): boolean {
-  if (isSentenceEnd(text) || !METADATA_PATTERN.test(text)) return false;
-  const lowercaseWords = text.split(" ").filter((word) => /^\p{Ll}+[,.]?$/u.test(word));
-  return lowercaseWords.length <= MAX_METADATA_LOWERCASE_WORD_COUNT;
+  if (isSentenceEnd(text)) return false;
+  if (!FIELD_PATTERN.test(text) && !METADATA_PATTERN.test(text)) return false;
+  return countLowercaseWords(text) <= MAX_METADATA_LOWERCASE_WORD_COUNT;
+}
+
+/** Returns whether `text` is metadata that no sentence runs through, like "Ned @ned · 5h". */
+export function isFieldRow(text: string): boolean {
+  return FIELD_PATTERN.test(text) && !isSentenceEnd(text) && countLowercaseWords(text) === 0;
 }
 
 /** Returns whether `text`, taken alone, looks like an icon, a handle, a counter or a control. */

@@ -29,3 +29,7 @@ it("returns only the outer span of nested quotations", () => {
 it("reads a mark repeated at the start of a paragraph as the same quotation", () => {
   expect(findQuotedTexts("“One.\n\n“Two.”")).toEqual(["One.\n\n“Two."]);
 });
+
+it("finds no span between bullets that were recognised as guillemets", () => {
+  expect(findQuotedSpans("« Call the dentist\n» Water the fern")).toEqual([]);
+});

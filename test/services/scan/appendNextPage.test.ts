@@ -28,3 +28,9 @@ it.each([
 ])("adds no separator between %j and %j", (earlierText, nextPageText) => {
   expect(appendNextPage(earlierText, nextPageText)).toBe("Text.");
 });
+
+it("drops a closing mark whose opening mark was removed from the earlier page", () => {
+  expect(appendNextPage("Well done is better", "than well said.”")).toBe(
+    "Well done is better than well said.",
+  );
+});

@@ -63,6 +63,56 @@ describe("text", () => {
     expect(extractFromLines(...lines).text).toBe(lines.join(" "));
   });
 
+  it.each([
+    ["Begin anyway.", "She said it once. “Begin anyway.” Then", "she went back to her crossword."],
+    [
+      "measure twice and cut once",
+      "His sign read “measure twice and cut",
+      "once” and he ignored it daily.",
+    ],
+  ])("finds the short quotation %j inside a paragraph", (expected, ...lines) => {
+    expect(extractFromLines(...lines).text).toBe(expected);
+  });
+
+  it("prefers a long paragraph to a brief reply inside it", () => {
+    const lines = [PROSE[0], ...Array(5).fill(PROSE[1]), "noon. “Go on.” We went."];
+    expect(extractFromLines(...lines).text).toBe(lines.join(" "));
+  });
+
+  it.each(["“’", "‘”", "«”"])("removes the mismatched marks %s", (marks) => {
+    expect(extractFromLines(marks[0] + QUOTE + marks[1]).text).toBe(QUOTE);
+  });
+
+  it("finds a quotation with mismatched marks inside a paragraph", () => {
+    expect(
+      extractFromLines("He said, ‘Well done is better", 'than well said." We left.').text,
+    ).toBe(QUOTE);
+  });
+
+  it("drops a single opening mark whose partner was not recognised", () => {
+    expect(extractFromLines(`‘${QUOTE}`).text).toBe(QUOTE);
+  });
+
+  it("drops a misread icon below the last sentence", () => {
+    expect(extractFromLines(...PROSE, "eco").text).toBe(PROSE_TEXT);
+  });
+
+  it("reads two leading commas as a low quotation mark", () => {
+    expect(extractFromLines(",,Es irrt der Mensch.“").text).toBe("Es irrt der Mensch.");
+  });
+
+  it.each([
+    ["a menu", ["Main page", "Recent changes", "Random page", "Community portal", "Help"]],
+    ["a title after a misread back arrow", ["«The Lighthouse Years"]],
+  ])("prefers a sentence to %s", (_kind, lines) => {
+    expect(extractFromLines(...lines, "", "", QUOTE).text).toBe(QUOTE);
+  });
+
+  it("drops a row of fields above text that starts in lowercase", () => {
+    const text = QUOTE.toLowerCase();
+    expect(extractFromLines("Page 41 - Location 602", text).text).toBe(text);
+  });
+
   it("keeps both paragraphs of one quotation", () => {
     expect(extractFromLines("“Begin where you are.", "", "Then keep going.”").text).toBe(
       "Begin where you are.\n\nThen keep going.",
@@ -132,6 +182,7 @@ describe("attribution", () => {
     ["below the quote", [QUOTE, "— Benjamin Franklin, The Almanack"]],
     ["on the line of the quote", [`“${QUOTE}” — Benjamin Franklin, The Almanack`]],
     ["with a wrapped title", [QUOTE, "— Benjamin Franklin,", "The Almanack"]],
+    ["after a dash recognised as an underscore", [QUOTE, "_ Benjamin Franklin, The Almanack"]],
     ["with no dash", [QUOTE, "", "Benjamin Franklin", "The Almanack"]],
   ])("is read %s", (_layout, lines) => {
     expect(extractFromLines(...lines)).toMatchObject({
@@ -141,6 +192,44 @@ describe("attribution", () => {
     });
   });
 
+  it("may lie far to the right of a short quote", () => {
+    expect(extractFromLines("Less, but better.", "— Dieter Rams".padStart(50)).author).toBe(
+      "Dieter Rams",
+    );
+  });
+
+  it("is not read from the next column", () => {
+    const blocks = [
+      ...createBlocks([`“${QUOTE}”`], { scale: 0.6 }),
+      ...createBlocks(["Agreed.", "— Sam Cole"], { x: 0.55, scale: 0.6 }),
+    ];
+    expect(extractQuote(blocks).author).toBeUndefined();
+  });
+
+  it("includes a wrapped title with a number", () => {
+    expect(extractFromLines(QUOTE, "— Ray Bradbury,", "Fahrenheit 451").source).toBe(
+      "Fahrenheit 451",
+    );
+  });
+
+  it("ends at a closing parenthesis", () => {
+    expect(extractFromLines("I am rooted.", "— Virginia Woolf (The Waves)", "Agree?").source).toBe(
+      "The Waves",
+    );
+  });
+
+  it("may be a lowercase name below unpunctuated verse", () => {
+    const poem = ["The way a crow", "Shook down on me", "The dust of snow"];
+    expect(extractFromLines(...poem, "", "- nora vale").author).toBe("nora vale");
+  });
+
+  it("is not read from a toolbar", () => {
+    const toolbar = ["Audio Options", "Episodes", "Speed", "Lock"].flatMap((label, index) =>
+      createBlocks([label], { x: 0.05 + index * 0.25, y: 0.16 }),
+    );
+    expect(extractQuote([...createBlocks([QUOTE]), ...toolbar]).author).toBeUndefined();
+  });
+
   it("may be a credit that is not a name", () => {
     expect(extractFromLines(QUOTE, "— English proverb").author).toBe("English proverb");
   });
@@ -148,6 +237,7 @@ describe("attribution", () => {
   it.each([
     ["a control", ["", "Read More"]],
     ["a byline", ["", "By Ida Marsh"]],
+    ["a dedication", ["", "Given by the Friends of Holloway Park"]],
     ["a list", ["- Milk", "- Lemons"]],
     ["the sender of the next message", ["", "Sam Cole", "That is so true"]],
     ["a distant name", [...Array(8).fill(""), "— Sam Cole"]],

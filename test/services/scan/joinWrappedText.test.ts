@@ -4,6 +4,8 @@ it.each([
   ["the essen-", "tial facts", "the essential facts"],
   ["self-", "ish", "selfish"],
   ["self-reli-", "ance", "self-reliance"],
+  ["high-", "lighted", "highlighted"],
+  ["over-", "looking", "overlooking"],
   ["ESSEN-", "TIAL", "ESSENTIAL"],
 ])("removes the hyphen between %j and %j", (text, nextText, expected) => {
   expect(joinWrappedText(text, nextText, "")).toBe(expected);
@@ -15,6 +17,9 @@ it.each([
   ["absent-", "minded"],
   ["mother-in-", "law"],
   ["mother-", "in-law"],
+  ["ill-", "advised"],
+  ["great-", "grandmother"],
+  ["short-", "lived"],
   ["Anglo-", "Saxon"],
   ["1914-", "1918"],
 ])("keeps the hyphen of the compound %s%s", (text, nextText) => {
