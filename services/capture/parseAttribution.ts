@@ -17,7 +17,7 @@ const MAX_NAME_WORD_COUNT = 7;
 const LEADING_DASH_PATTERN = /^\s*[-‒–—―~]+\s*/;
 const TRAILING_DASH_PATTERN = / ?[-‒–—―~]{1,3}$/;
 const LOCATION_PATTERN =
-  /[, (]{1,3}((?:pp?\.|pp?\b|pg\.?|pages?|loc\.|locations?) ?\d+(?:[-–]\d+)?)\)?\.?$/i;
+  /[, (]{1,3}((?:pp?\.|pp?\b|pg\.?|pages?|loc\.|locations?) ?\d+(?:[-–]\d+)?|pp?\. [ivxlc]+(?:[-–]\w+)?)\)?\.?$/i;
 // A comma before one of these suffixes belongs to the name.
 const AUTHOR_SEPARATOR_PATTERN =
   /, (?!(?:Jr|Sr|II|III|IV|Ph\.?D|M\.?D)\.?(?:,| \(|$))| [|·•—–/-] |: | (?=[“"][^“”"]+[”"]$)/i;

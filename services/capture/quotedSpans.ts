@@ -15,6 +15,8 @@ const MAX_UNCLOSED_MARK_COUNT = 10;
 const SINGLE_MARKS = "‘'‚";
 const WORD_CHARACTER_PATTERN = /[\p{Lu}\p{Ll}\d]/u;
 const OPENING_CONTEXT_PATTERN = /[\s([—–:：，。]/;
+// A quotation that starts with a nested one, as dialogue does.
+const NESTED_OPENING_PATTERN = /^“[“"].*”$/s;
 const ELISION_PATTERN = /^(?:tis|twas|em|til|cause|\d\ds)\b/i;
 // An apostrophe after these letters may be a plural possessive or a dropped "g".
 const APOSTROPHE_CONTEXT_PATTERN = /(?:s|in)$/i;
@@ -76,6 +78,7 @@ export function findQuotedSpans(text: string): QuotedSpan[] {
 }
 
 export function isEnclosedInQuotationMarks(text: string): boolean {
+  if (NESTED_OPENING_PATTERN.test(text)) return true;
   return isOpeningMark(text, 0) && findCloseIndex(text, 0) === text.length - 1;
 }
 

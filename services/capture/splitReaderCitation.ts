@@ -8,6 +8,8 @@ const APPLE_BOOKS_INLINE_PATTERN =
 const KINDLE_PATTERN = /\n(.+)\. Kindle Edition\.?$/;
 const KINDLE_SHARE_PATTERN =
   /\s\(from [“"](.+)[”"] by (.+)\)(?:\s+(?:Start reading .*: )?https?:\S+)?$/;
+// `formatQuote` writes this form for a source without an author.
+const SOURCE_ONLY_PATTERN = / \(from “(.+)”(?:, (.+))?\)$/;
 // The author ends at the first period that no further initial follows.
 const KINDLE_AUTHOR_PATTERN = /^(.+?)\. (?!\p{Lu}\.)(.+)$/u;
 const KINDLE_LOCATION_PATTERN = / \((?:Kindle )?((?:pp?\.|Locations?) [^()]+)\)/;
@@ -39,7 +41,7 @@ function parseKindleCitation(citation: string): Attribution | undefined {
   };
 }
 
-/** Splits off a Kindle or Apple Books citation. Returns undefined if `text` ends with neither. */
+/** Splits off a Kindle, Apple Books or Keepline citation. Returns undefined if there is none. */
 export function splitReaderCitation(text: string): (Attribution & { text: string }) | undefined {
   const titleFirst = APPLE_BOOKS_PATTERN.exec(text) ?? KINDLE_SHARE_PATTERN.exec(text);
   if (titleFirst) {
@@ -47,6 +49,12 @@ export function splitReaderCitation(text: string): (Attribution & { text: string
   }
   const inline = APPLE_BOOKS_INLINE_PATTERN.exec(text);
   if (inline) return { text: text.slice(0, inline.index), author: inline[1], source: inline[2] };
+
+  const sourceOnly = SOURCE_ONLY_PATTERN.exec(text);
+  if (sourceOnly) {
+    const [, source, sourceLocation] = sourceOnly;
+    return { text: text.slice(0, sourceOnly.index), source, sourceLocation };
+  }
 
   const kindle = KINDLE_PATTERN.exec(text);
   const attribution = kindle && parseKindleCitation(kindle[1]);

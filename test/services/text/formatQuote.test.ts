@@ -39,6 +39,12 @@ it.each([
   { text: "It’s the readers’ turn 🌊" },
   { text: "He said, “Go.”" },
   { text: "“Unclosed speech." },
+  { text: "“Go,” he said." },
+  { text: '"Go," he said.' },
+  { text: "“Go.”" },
+  { source: "Walden", sourceLocation: "p. xii" },
+  { author: undefined, source: "Walden" },
+  { author: undefined, source: "Stand by Me", sourceLocation: "Chapter 3" },
   { source: "Walden (Annotated)" },
   { source: "What Is Art?" },
 ])("is split back by splitPastedQuote with %j", (overrides) => {
