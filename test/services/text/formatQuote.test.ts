@@ -47,6 +47,8 @@ it.each([
   { author: undefined, source: "Stand by Me", sourceLocation: "Chapter 3" },
   { source: "Walden (Annotated)" },
   { source: "What Is Art?" },
+  { author: "My grandmother" },
+  { author: "Chinese proverb" },
 ])("is split back by splitPastedQuote with %j", (overrides) => {
   const quote = { ...QUOTE, ...overrides };
   expect(splitPastedQuote(formatQuote(quote))).toEqual(quote);
@@ -58,7 +60,7 @@ it("marks a source without an author as a title", () => {
   expect(splitPastedQuote(formattedText).author).toBeUndefined();
 });
 
-it.each(["My grandmother", "Chinese proverb"])(
+it.each(["she said", "the stranger"])(
   "is pasted whole when the author %j could be narration",
   (author) => {
     const text = formatQuote({ ...QUOTE, author });
