@@ -17,7 +17,7 @@ import { createSimilarQuotes, type SimilarQuotes } from "./similarity/similarQuo
 import { createSyncEngine, type SyncEngine } from "./sync/syncEngine";
 import { startWidgetUpdates } from "./widget/startWidgetUpdates";
 
-// Lets the first screen render and settle before the search index is built.
+// Lets the first screen render and settle before the indexes are built.
 const INDEX_DELAY_MS = 1_000;
 
 /** The services that a session uses. None has a user interface, so a session runs in plain Node. */
@@ -88,13 +88,16 @@ export async function loadSession(
 
 /** Starts the work that runs beside the screens. Returns a function that stops it. */
 export function startSession(services: SessionServices, session: Session): () => void {
-  const { journal, settings, revisit, librarySearch } = session;
-  const indexTimeout = setTimeout(() => librarySearch.prepareIndex(), INDEX_DELAY_MS);
+  const { journal, settings, revisit, librarySearch, similarQuotes } = session;
+  const indexTimeout = setTimeout(async () => {
+    await librarySearch.prepareIndex();
+    await similarQuotes.prepareIndex();
+  }, INDEX_DELAY_MS);
   const stopFunctions = [
     () => clearTimeout(indexTimeout),
     session.syncEngine.start(),
     session.modelAvailability.start(),
-    session.similarQuotes.start(),
+    similarQuotes.start(),
     startWidgetUpdates({ ...services, journal, settings }),
     startReminderUpdates({ ...services, journal, settings }),
     settings.subscribe(({ defaultRevisitMode }, previous) => {
