@@ -2,6 +2,9 @@ import { Platform } from "react-native";
 import type { KeyValueStorage } from "@/types/storage";
 import type { WidgetHost } from "@/types/widget";
 
+type AndroidModule = typeof import("./androidWidgetHost");
+type IosModule = typeof import("./iosWidgetHost");
+
 export interface WidgetHostServices {
   storage: KeyValueStorage;
   getNow(): Date;
@@ -12,9 +15,9 @@ export interface WidgetHostServices {
  * scope, because Android runs the widget's headless task without rendering the app.
  */
 export function registerWidgetHost(services: WidgetHostServices): WidgetHost {
-  // Each widget library throws when it is evaluated on the other platform, so neither is imported.
+  // The iOS host imports @expo/ui, which throws on Android, so each platform loads only its own.
   /* eslint-disable @typescript-eslint/no-require-imports */
   return Platform.OS === "ios"
-    ? require("./iosWidgetHost").registerIosWidgetHost()
-    : require("./androidWidgetHost").registerAndroidWidgetHost(services);
+    ? (require("./iosWidgetHost") as IosModule).registerIosWidgetHost()
+    : (require("./androidWidgetHost") as AndroidModule).registerAndroidWidgetHost(services);
 }
