@@ -14,6 +14,13 @@ interface PlatformCloud {
   chooseDirectory?: ChooseDirectory;
 }
 
+// The directory needs no connection of the app's own. Android can also report "offline" permanently
+// to an app without the INTERNET permission, which release builds lack.
+const ALWAYS_ONLINE_MONITOR: NetworkMonitor = {
+  isOnline: async () => true,
+  subscribe: () => () => undefined,
+};
+
 export function createPlatformCloud(services: {
   storage: KeyValueStorage;
   generateId(): string;
@@ -27,7 +34,7 @@ export function createPlatformCloud(services: {
       openDirectory: () => openSyncDirectory(storage),
       generateId,
     }),
-    networkMonitor,
+    networkMonitor: ALWAYS_ONLINE_MONITOR,
     chooseDirectory: () => chooseSyncDirectory(storage),
   };
 }

@@ -9,6 +9,7 @@ import { createSyncedPair } from "@/test/services/sync/syncDevice";
 import { Directory, DIRECTORY_URI, documents, File } from "./fakeDocumentProvider";
 
 jest.mock("expo-file-system", () => jest.requireActual("./fakeDocumentProvider"));
+jest.mock("expo-network", () => ({ getNetworkStateAsync: async () => ({ isConnected: false }) }));
 jest.mock("@/modules/cloud-store", () => ({ getCloudStoreModule: jest.fn() }));
 
 afterEach(() => {
@@ -34,7 +35,15 @@ it("uses CloudKit, without a directory choice, on iOS", async () => {
   expect(chooseDirectory).toBeUndefined();
 });
 
+it("is offline on iOS when the system reports no network", async () => {
+  expect(await createCloud("ios").networkMonitor.isOnline()).toBe(false);
+});
+
 describe("on Android", () => {
+  it("stays online when the system reports no network", async () => {
+    expect(await createCloud("android").networkMonitor.isOnline()).toBe(true);
+  });
+
   it("remembers the chosen directory after a relaunch", async () => {
     const { storage } = await createCloudWithDirectory();
     const { cloudStore } = createCloud("android", storage);
