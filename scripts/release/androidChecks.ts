@@ -9,6 +9,7 @@ export function createAndroidChecks(androidDirectory: string): Checks {
   const mainDirectory = join(androidDirectory, "app/src/main");
   const manifestPath = join(mainDirectory, "AndroidManifest.xml");
   const propertiesPath = join(androidDirectory, "gradle.properties");
+  const packagePath = join("java", ...appConfig.android.package.split("."));
 
   function assertFilesExist(...filePaths: string[]): void {
     const missingPaths = filePaths.filter((filePath) => !existsSync(join(mainDirectory, filePath)));
@@ -79,6 +80,14 @@ export function createAndroidChecks(androidDirectory: string): Checks {
       );
     },
 
+    "Android: a restored activity discards the share or link that first opened it": () => {
+      assertFileContains(
+        join(mainDirectory, packagePath, "MainActivity.kt"),
+        "import android.content.Intent",
+        "intent = Intent.makeMainActivity(componentName)",
+      );
+    },
+
     "Android: notifications have an icon and a color": () => {
       assertFileContains(
         manifestPath,
@@ -89,9 +98,7 @@ export function createAndroidChecks(androidDirectory: string): Checks {
 
     "Android: the QuoteWidget receiver is generated": () => {
       assertFileContains(manifestPath, '<receiver android:name=".widget.QuoteWidget"');
-      assertFilesExist(
-        join("java", ...appConfig.android.package.split("."), "widget/QuoteWidget.java"),
-      );
+      assertFilesExist(join(packagePath, "widget/QuoteWidget.java"));
     },
 
     "Android: the widget is resizable and updates hourly": () => {

@@ -57,11 +57,12 @@ export function createIosExtensionChecks(iosDirectory: string): Checks {
       );
     },
 
-    "iOS: the share extension accepts text and one image": () => {
+    "iOS: the share extension accepts text, one link and one image": () => {
       const { NSExtension } = readPlist(join(iosDirectory, SHARE_TARGET, "Info.plist"));
       assert.deepEqual((NSExtension as Record<string, unknown>).NSExtensionAttributes, {
         NSExtensionActivationRule: {
           NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
           NSExtensionActivationSupportsImageWithMaxCount: 1,
         },
       });
