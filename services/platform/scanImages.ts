@@ -1,16 +1,30 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
+import { ImageManipulator, type ImageRef } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { getTextReaderModule } from "@/modules/text-reader";
 import type { ImageSize, PreparedImage, ScanImages } from "@/types/scan";
-import { deleteAllTemporaryImages, deleteTemporaryImage } from "./temporaryImages";
+import {
+  allocateTemporaryFile,
+  deleteAllTemporaryImages,
+  deleteTemporaryImage,
+} from "./temporaryImages";
 
 // A limit on area keeps a long screenshot legible, where a limit on the longer side would not.
 const MAX_PIXEL_COUNT = 6_000_000;
 const JPEG_QUALITY = 0.92;
+// Replaces transparency. Both dark and light text are legible on this gray.
+const BACKGROUND_COLOR = "#AAAAAA";
+
+/** Saves `image` on an opaque background, and returns the URI of the copy. */
+type SaveImage = (image: ImageRef, backgroundColor: string) => Promise<string>;
 
 /** Deletes the copies that a killed process left behind, so call it once, at launch. */
 export function createScanImages(): ScanImages {
   deleteAllTemporaryImages();
-  return { pickImage, prepareImage, deleteImage: async (uri) => deleteTemporaryImage(uri) };
+  return {
+    pickImage,
+    prepareImage: (uri) => prepareImage(uri, saveTemporaryJpeg),
+    deleteImage: async (uri) => deleteTemporaryImage(uri),
+  };
 }
 
 /** The system picker runs outside the app, so it needs no photo library permission. */
@@ -20,24 +34,34 @@ export async function pickImage(): Promise<string | undefined> {
 }
 
 /** Always re-encodes, because that applies the EXIF orientation to the pixels. */
-export async function prepareImage(sourceUri: string): Promise<PreparedImage> {
+export async function prepareImage(
+  sourceUri: string,
+  saveImage: SaveImage,
+): Promise<PreparedImage> {
   const context = ImageManipulator.manipulate(sourceUri);
-  let image: ImageRef | undefined;
+  let sourceImage: ImageRef | undefined;
   let resizedImage: ImageRef | undefined;
   try {
-    image = await context.renderAsync();
-    if (image.width * image.height > MAX_PIXEL_COUNT) {
-      resizedImage = await context.resize(scaleToPixelLimit(image)).renderAsync();
+    sourceImage = await context.renderAsync();
+    if (sourceImage.width * sourceImage.height > MAX_PIXEL_COUNT) {
+      resizedImage = await context.resize(scaleToPixelLimit(sourceImage)).renderAsync();
     }
-    const saveOptions = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
-    const { uri, width, height } = await (resizedImage ?? image).saveAsync(saveOptions);
-    return { uri, width, height };
+    const image = resizedImage ?? sourceImage;
+    const uri = await saveImage(image, BACKGROUND_COLOR);
+    return { uri, width: image.width, height: image.height };
   } finally {
     // A decoded photo holds tens of megabytes until it is released or garbage-collected.
     resizedImage?.release();
-    image?.release();
+    sourceImage?.release();
     context.release();
   }
+}
+
+/** The manipulator's `saveAsync` takes no background color, and can hide text on transparency. */
+async function saveTemporaryJpeg(image: ImageRef, backgroundColor: string): Promise<string> {
+  const { uri } = allocateTemporaryFile(".jpg");
+  await getTextReaderModule().writeJpeg(image, uri, backgroundColor, JPEG_QUALITY);
+  return uri;
 }
 
 function scaleToPixelLimit({ width, height }: ImageSize): ImageSize {

@@ -1,19 +1,24 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
-const SHARED_DIRECTORY_NAME = "SharedImages";
-// The cache subdirectories of expo-camera, expo-image-picker and expo-image-manipulator, and ours.
-const DIRECTORY_NAMES = ["Camera", "ImagePicker", "ImageManipulator", SHARED_DIRECTORY_NAME];
+const APP_DIRECTORY_NAME = "ScanImages";
+// The cache subdirectories of expo-camera and expo-image-picker, and ours.
+const DIRECTORY_NAMES = ["Camera", "ImagePicker", APP_DIRECTORY_NAME];
 
 const LOCAL_URI_PATTERN = /^(file|content):\/\//;
+
+/** Returns a file that does not exist yet, in a directory that does. */
+export function allocateTemporaryFile(extension = ""): File {
+  const directory = new Directory(Paths.cache, APP_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  return new File(directory, randomUUID() + extension);
+}
 
 /** Returns the URI of a temporary copy of `uri`, which must be a file or content URI. */
 export async function copySharedImage(uri: string): Promise<string> {
   if (!LOCAL_URI_PATTERN.test(uri)) throw new Error("uri must have the file or content scheme.");
 
-  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
-  directory.create({ idempotent: true });
-  const copy = new File(directory, randomUUID());
+  const copy = allocateTemporaryFile();
   await new File(uri).copy(copy);
   return copy.uri;
 }

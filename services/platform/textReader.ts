@@ -1,8 +1,13 @@
-import { recognizeLines, type RecognitionResult, type RecognizedLine } from "@/modules/text-reader";
+import {
+  getTextReaderModule,
+  type RecognitionResult,
+  type RecognizedLine,
+} from "@/modules/text-reader";
 import type { BoundingBox, TextBlock, TextReader } from "@/types/textReader";
 
 export const textReader: TextReader = {
-  readText: async (imageUri) => convertToTextBlocks(await recognizeLines(imageUri)),
+  readText: async (imageUri) =>
+    convertToTextBlocks(await getTextReaderModule().recognizeLines(imageUri)),
 };
 
 /** Keeps the engine's order, and omits lines that are blank or outside the image. */

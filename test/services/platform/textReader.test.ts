@@ -1,4 +1,4 @@
-import { recognizeLines, type RecognizedLine } from "@/modules/text-reader";
+import { getTextReaderModule, type RecognizedLine } from "@/modules/text-reader";
 import { textReader } from "@/services/platform/textReader";
 
 jest.mock("@/modules/text-reader");
@@ -6,10 +6,16 @@ jest.mock("@/modules/text-reader");
 const IMAGE_URI = "file:///cache/page.jpg";
 const PIXEL_LINE = { text: "Trust thyself", x: 100, y: 400, width: 400, height: 200 };
 
+const recognizeLines = jest.fn();
+jest.mocked(getTextReaderModule).mockReturnValue({ recognizeLines, writeJpeg: jest.fn() });
+
 function readMlKitLines(lines: RecognizedLine[]) {
-  jest
-    .mocked(recognizeLines)
-    .mockResolvedValue({ origin: "topLeft", imageWidth: 800, imageHeight: 1600, lines });
+  recognizeLines.mockResolvedValue({
+    origin: "topLeft",
+    imageWidth: 800,
+    imageHeight: 1600,
+    lines,
+  });
   return textReader.readText(IMAGE_URI);
 }
 
@@ -20,7 +26,7 @@ it("converts ML Kit's pixels to fractions of the image", async () => {
 });
 
 it("moves Vision's origin from the bottom left to the top left", async () => {
-  jest.mocked(recognizeLines).mockResolvedValue({
+  recognizeLines.mockResolvedValue({
     origin: "bottomLeft",
     imageWidth: 1,
     imageHeight: 1,
@@ -47,7 +53,7 @@ it("omits a blank line", async () => {
 });
 
 it("rejects when the engine fails", async () => {
-  jest.mocked(recognizeLines).mockRejectedValue(new Error("Cannot decode the image."));
+  recognizeLines.mockRejectedValue(new Error("Cannot decode the image."));
 
   await expect(textReader.readText(IMAGE_URI)).rejects.toThrow("Cannot decode the image.");
 });
