@@ -1,8 +1,9 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import { useMemo, useState } from "react";
 import type { z } from "zod";
-import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useCloseScreen } from "@/hooks/navigation/useCloseScreen";
 import { useSession } from "@/hooks/useSession";
+import { useSingleFlight } from "@/hooks/useSingleFlight";
 import type { Draft } from "@/types/forms";
 import { useDiscardGuard } from "./useDiscardGuard";
 import { useStoredDraft } from "./useStoredDraft";
@@ -32,7 +33,8 @@ export function useEditorForm<Values extends object>(
   options: EditorFormOptions<Values>,
 ): EditorForm<Values> {
   const { draftKey, schema, getInitialValues, saveDraft } = options;
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
+  const runOnce = useSingleFlight();
   const { drafts } = useSession();
   const [restoredDraft] = useState(() => drafts.getDraft<Values>(draftKey));
   const [baseValues] = useState(() => restoredDraft?.baseValues ?? getInitialValues());
@@ -42,7 +44,7 @@ export function useEditorForm<Values extends object>(
     defaultValues: restoredDraft?.values ?? baseValues,
     validators: { onChange: schema },
     canSubmitWhenInvalid: true,
-    onSubmitMeta: { closeEditor: navigation.goBack },
+    onSubmitMeta: { closeEditor: closeScreen },
     async onSubmit({ value, meta }) {
       setHasSaveFailed(false);
       await saveDraft({ values: schema.parse(value), baseValues }, meta.closeEditor).catch(() =>
@@ -66,7 +68,7 @@ export function useEditorForm<Values extends object>(
   function closeEditor(): void {
     removeDraft();
     allowClose();
-    navigation.goBack();
+    closeScreen();
   }
 
   return {
@@ -82,6 +84,6 @@ export function useEditorForm<Values extends object>(
     updateValues(changes) {
       for (const [name, value] of Object.entries(changes)) form.setFieldValue(name, value as never);
     },
-    submitForm: () => form.handleSubmit({ closeEditor }),
+    submitForm: () => runOnce(() => form.handleSubmit({ closeEditor })),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { Keyboard } from "react-native";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { usePickImage } from "@/hooks/scan/usePickImage";
@@ -6,6 +6,7 @@ import { useSetToast } from "@/hooks/ui/useToast";
 import { useServices } from "@/hooks/useServices";
 import { mergeCapture } from "@/services/capture/mergeCapture";
 import { splitPastedQuote } from "@/services/capture/splitPastedQuote";
+import type { Toast } from "@/types/controls";
 import type { CapturedQuote, QuoteFormValues } from "@/types/forms";
 import type { EditorForm } from "./useEditorForm";
 
@@ -24,32 +25,41 @@ export function useQuoteCapture(
   const { clipboard } = useServices();
   const pickImage = usePickImage();
   const setToast = useSetToast();
+  const replaceOfferRef = useRef<Toast>(undefined);
 
-  function applyCapture(capture: CapturedQuote): void {
+  const replaceText = useEffectEvent((capture: CapturedQuote) =>
+    updateValues(mergeCapture({ ...values, text: "" }, capture)),
+  );
+
+  const takeCapture = useEffectEvent((capture: CapturedQuote) => {
+    navigation.setParams({ capture: undefined });
     updateValues(mergeCapture(values, capture));
     if (values.text.trim() === "") return;
-    const replaceText = (): void => updateValues(mergeCapture({ ...values, text: "" }, capture));
-    setToast({
+    replaceOfferRef.current = {
       message: "Added after your text",
-      action: { label: "Replace instead", onPress: replaceText },
-    });
-  }
-
-  const takeRouteCapture = useEffectEvent((capture: CapturedQuote) => {
-    navigation.setParams({ capture: undefined });
-    applyCapture(capture);
+      action: { label: "Replace instead", onPress: () => replaceText(capture) },
+    };
+    setToast(replaceOfferRef.current);
   });
+
   useEffect(() => {
-    if (routeCapture) takeRouteCapture(routeCapture);
+    if (routeCapture) takeCapture(routeCapture);
   }, [routeCapture]);
+
+  // The offer acts on this form, so it closes with the editor.
+  useEffect(
+    () => () => setToast((toast) => (toast === replaceOfferRef.current ? undefined : toast)),
+    [setToast],
+  );
 
   return {
     async pasteText() {
       // The keyboard would cover the toast.
       Keyboard.dismiss();
       const text = await clipboard.readText();
-      if (text.trim()) applyCapture({ ...splitPastedQuote(text), captureMethod: "pasted" });
-      else setToast({ message: "The clipboard is empty. Copy a quote first." });
+      if (!text.trim()) return setToast({ message: "The clipboard is empty. Copy a quote first." });
+      // `values` can be stale after the read, so the text takes the same route as a scan.
+      navigation.setParams({ capture: { ...splitPastedQuote(text), captureMethod: "pasted" } });
     },
     openCamera: () => navigation.navigate("Scan", {}),
     async pickPhoto() {

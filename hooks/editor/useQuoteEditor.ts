@@ -1,4 +1,5 @@
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useAlert } from "@/hooks/ui/useAlert";
 import { useSetToast } from "@/hooks/ui/useToast";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
@@ -32,7 +33,8 @@ interface QuoteEditorModel extends CaptureActions {
 
 export function useQuoteEditor({ quoteId, capture }: StackParams["QuoteEditor"]): QuoteEditorModel {
   const navigation = useAppNavigation();
-  const { showAlert, getNow } = useServices();
+  const { getNow } = useServices();
+  const showAlert = useAlert();
   const { journal, librarySearch } = useSession();
   const setToast = useSetToast();
 

@@ -1,7 +1,10 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
+import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useAlert } from "@/hooks/ui/useAlert";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
+import { useSingleFlight } from "@/hooks/useSingleFlight";
 import type { ParseOptions } from "@/services/import/external/externalFile";
 import { AmbiguousDateOrderError, ImportFileError } from "@/services/import/ImportFileError";
 import type { ImportPreview, ImportSummary } from "@/services/import/importResults";
@@ -26,8 +29,11 @@ interface ImportScreenModel {
 }
 
 export function useImportScreen(): ImportScreenModel {
-  const { fileTransfer, showAlert } = useServices();
+  const navigation = useAppNavigation();
+  const { fileTransfer } = useServices();
+  const showAlert = useAlert();
   const { journal, appLock } = useSession();
+  const runOnce = useSingleFlight();
   const [step, setStep] = useState<ImportStep>({ name: "sources" });
   const [fileName, setFileName] = useState<string>();
   const showSources = (): void => setStep({ name: "sources" });
@@ -42,6 +48,8 @@ export function useImportScreen(): ImportScreenModel {
       setStep({ name: "preview", preview: await previewImport(file, { dateOrder, onProgress }) });
     } catch (error) {
       if (!(error instanceof AmbiguousDateOrderError)) throw error;
+      // The user can leave while the file is read.
+      if (!navigation.isFocused()) return showSources();
       const chosenOrder = await showAlert({
         title: "Day or month first?",
         message: error.message,
@@ -62,7 +70,7 @@ export function useImportScreen(): ImportScreenModel {
     showSources,
     async chooseFile() {
       try {
-        const file = await appLock.runWithoutLocking(() => fileTransfer.pickFile());
+        const file = await runOnce(() => appLock.runWithoutLocking(() => fileTransfer.pickFile()));
         if (file) await readFile(file);
       } catch (error) {
         const message =

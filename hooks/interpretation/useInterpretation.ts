@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useAlert } from "@/hooks/ui/useAlert";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useReportWrite, useSetToast } from "@/hooks/ui/useToast";
 import { useJournal } from "@/hooks/useJournal";
@@ -28,7 +29,8 @@ export function useInterpretation(
   quoteId: string,
   kind: AIInterpretation["kind"],
 ): InterpretationModel {
-  const { localModel, showAlert } = useServices();
+  const { localModel } = useServices();
+  const showAlert = useAlert();
   const { journal } = useSession();
   const reportWrite = useReportWrite();
   const setToast = useSetToast();

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useServices } from "@/hooks/useServices";
+import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { createRawDataFile } from "@/services/storage/rawData";
 
 interface RecoveryScreenModel {
@@ -10,7 +11,17 @@ interface RecoveryScreenModel {
 
 export function useRecoveryScreen(onRetry: () => Promise<void>): RecoveryScreenModel {
   const { storage, fileTransfer } = useServices();
+  const runOnce = useSingleFlight();
   const [failureMessage, setFailureMessage] = useState<string>();
+
+  async function shareRawData(): Promise<void> {
+    const content = await createRawDataFile(storage);
+    await fileTransfer.shareFile({
+      name: "keepline-raw-data.json",
+      content,
+      mimeType: "application/json",
+    });
+  }
 
   return {
     failureMessage,
@@ -22,12 +33,7 @@ export function useRecoveryScreen(onRetry: () => Promise<void>): RecoveryScreenM
     },
     async exportRawData() {
       try {
-        const content = await createRawDataFile(storage);
-        await fileTransfer.shareFile({
-          name: "keepline-raw-data.json",
-          content,
-          mimeType: "application/json",
-        });
+        await runOnce(shareRawData);
       } catch {
         setFailureMessage("Couldn’t export. Free some space and try again.");
       }

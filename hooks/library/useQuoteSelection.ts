@@ -1,9 +1,8 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
+import { useBackButton } from "@/hooks/navigation/useBackButton";
 import { useQuoteActions } from "@/hooks/quote/useQuoteActions";
 import { useReportWrite } from "@/hooks/ui/useToast";
 import { useJournal } from "@/hooks/useJournal";
-import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { setFavorite } from "@/services/journal/operations/quotes";
 import { addTagToQuotes } from "@/services/journal/operations/tags";
@@ -26,7 +25,6 @@ export interface QuoteSelection {
 }
 
 export function useQuoteSelection(visibleIds: string[]): QuoteSelection {
-  const { interceptBackButton } = useServices();
   const { journal } = useSession();
   const { confirmDeletion } = useQuoteActions();
   const reportWrite = useReportWrite();
@@ -42,14 +40,9 @@ export function useQuoteSelection(visibleIds: string[]): QuoteSelection {
       selectedCount > 0 && selectedIds.every((id) => records.getLiveQuote(id)?.isFavorite ?? true),
   );
 
-  const endSelection = useCallback(() => setCheckedIds(undefined), []);
-  const isSelecting = checkedIds !== undefined;
-  useFocusEffect(
-    useCallback(
-      () => (isSelecting ? interceptBackButton(endSelection) : undefined),
-      [endSelection, interceptBackButton, isSelecting],
-    ),
-  );
+  const endSelection = (): void => setCheckedIds(undefined);
+
+  useBackButton(checkedIds !== undefined, endSelection);
 
   const toggleQuote = useCallback((quoteId: string) => {
     setCheckedIds((previousIds) => {

@@ -1,6 +1,6 @@
+import { useAlert } from "@/hooks/ui/useAlert";
 import { useReportWrite } from "@/hooks/ui/useToast";
 import { useJournalQuery } from "@/hooks/useJournal";
-import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { eraseTombstones, restoreTombstones } from "@/services/journal/operations/deletion";
 import { type DeletedItem, listRecentlyDeleted } from "@/services/journal/recentlyDeleted";
@@ -13,7 +13,7 @@ interface RecentlyDeletedScreenModel {
 }
 
 export function useRecentlyDeletedScreen(): RecentlyDeletedScreenModel {
-  const { showAlert } = useServices();
+  const showAlert = useAlert();
   const { journal } = useSession();
   const reportWrite = useReportWrite();
 

@@ -2,9 +2,9 @@ import { useState } from "react";
 import type { GestureResponderEvent } from "react-native";
 import { useOpenLibrary } from "@/hooks/navigation/useOpenLibrary";
 import { useActionMenu } from "@/hooks/ui/useActionMenu";
+import { useAlert } from "@/hooks/ui/useAlert";
 import { useReportWrite } from "@/hooks/ui/useToast";
 import { useJournalQuery } from "@/hooks/useJournal";
-import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { deleteTag, renameTag } from "@/services/journal/operations/tags";
 import { listTagFacets, searchFacets } from "@/services/search/facets";
@@ -29,14 +29,21 @@ interface TagsScreenModel {
 }
 
 export function useTagsScreen(): TagsScreenModel {
-  const { showAlert } = useServices();
-  const { journal } = useSession();
+  const showAlert = useAlert();
+  const { journal, libraryQuery } = useSession();
   const openLibrary = useOpenLibrary();
   const showMenu = useActionMenu();
   const reportWrite = useReportWrite();
   const allTags = useJournalQuery(listTagFacets);
   const [searchText, setSearchText] = useState("");
   const [sheet, setSheet] = useState<TagSheet>();
+
+  /** Library's filter holds tag names, and would match nothing with one that no longer exists. */
+  function replaceFilterTag(name: string, newNames: string[]): void {
+    const { filters } = libraryQuery.getState();
+    const names = filters.tagNames.flatMap((tagName) => (tagName === name ? newNames : tagName));
+    libraryQuery.setState({ filters: { ...filters, tagNames: [...new Set(names)] } });
+  }
 
   async function confirmDeletion({ name, quoteCount }: Facet): Promise<void> {
     const isConfirmed = await showAlert({
@@ -45,7 +52,9 @@ export function useTagsScreen(): TagsScreenModel {
       cancelLabel: "Cancel",
       choices: [{ label: "Delete", value: true, isDestructive: true }],
     });
-    if (isConfirmed) await reportWrite(deleteTag(journal, name), { message: "Tag deleted" });
+    if (!isConfirmed) return;
+    const write = deleteTag(journal, name).then(() => replaceFilterTag(name, []));
+    await reportWrite(write, { message: "Tag deleted" });
   }
 
   function confirmMerge(name: string, targetName: string): Promise<true | undefined> {
@@ -93,7 +102,10 @@ export function useTagsScreen(): TagsScreenModel {
       const isMerge = target !== undefined && target.name !== name;
       if (isMerge && !(await confirmMerge(name, target.name))) return;
       setSheet(undefined);
-      const write = renameTag(journal, name, isMerge ? target.name : newName);
+      const targetName = isMerge ? target.name : newName;
+      const write = renameTag(journal, name, targetName).then(() =>
+        replaceFilterTag(name, [targetName]),
+      );
       await reportWrite(write, { message: isMerge ? "Tags merged" : "Tag renamed" });
     },
   };

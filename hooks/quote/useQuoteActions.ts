@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { TOMBSTONE_RETENTION_DAYS } from "@/constants/limits";
+import { useAlert } from "@/hooks/ui/useAlert";
 import { useReportWrite } from "@/hooks/ui/useToast";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
@@ -15,7 +16,8 @@ interface QuoteActions {
 }
 
 export function useQuoteActions(): QuoteActions {
-  const { showAlert, playHaptic } = useServices();
+  const { playHaptic } = useServices();
+  const showAlert = useAlert();
   const { journal } = useSession();
   const reportWrite = useReportWrite();
 

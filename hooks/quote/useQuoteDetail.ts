@@ -1,4 +1,5 @@
 import type { GestureResponderEvent } from "react-native";
+import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { useActionMenu } from "@/hooks/ui/useActionMenu";
 import { useReportWrite, useSetToast } from "@/hooks/ui/useToast";
 import { useJournal } from "@/hooks/useJournal";
@@ -36,6 +37,7 @@ export function useQuoteDetail({
   isPreview,
   onBack,
 }: QuoteDetailOptions): QuoteDetailModel {
+  const navigation = useAppNavigation();
   const { clipboard } = useServices();
   const { journal } = useSession();
   const { confirmDeletion } = useQuoteActions();
@@ -51,7 +53,9 @@ export function useQuoteDetail({
   }
 
   async function deleteQuote(): Promise<void> {
-    if (await confirmDeletion([quoteId])) onBack?.();
+    const isDeleted = await confirmDeletion([quoteId]);
+    // The user can go back before the write ends.
+    if (isDeleted && navigation.isFocused()) onBack?.();
   }
 
   return {

@@ -4,6 +4,7 @@ import { useSetToast } from "@/hooks/ui/useToast";
 import { useJournal } from "@/hooks/useJournal";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
+import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { formatQuote } from "@/services/text/formatQuote";
 import type { Quote } from "@/types/records";
 
@@ -24,16 +25,19 @@ export function useShareCardScreen(quoteId: string): ShareCardScreenModel {
   const { shareSheet } = useServices();
   const { appLock } = useSession();
   const setToast = useSetToast();
+  const runOnce = useSingleFlight();
   const cardRef = useRef<View>(null);
   const [background, setBackground] = useState<CardBackground>("paper");
   const [isSharing, setIsSharing] = useState(false);
 
-  async function runShare(share: () => Promise<void>): Promise<void> {
-    setIsSharing(true);
-    await appLock
-      .runWithoutLocking(share)
-      .catch(() => setToast({ message: "Couldn’t share. Try again." }));
-    setIsSharing(false);
+  function runShare(share: () => Promise<void>): void {
+    void runOnce(async () => {
+      setIsSharing(true);
+      await appLock
+        .runWithoutLocking(share)
+        .catch(() => setToast({ message: "Couldn’t share. Try again." }));
+      setIsSharing(false);
+    });
   }
 
   return {

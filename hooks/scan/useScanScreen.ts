@@ -1,5 +1,7 @@
 import { useDiscardGuard } from "@/hooks/editor/useDiscardGuard";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useBackButton } from "@/hooks/navigation/useBackButton";
+import { useAlert } from "@/hooks/ui/useAlert";
 import { useServices } from "@/hooks/useServices";
 import { hasCorrections, selectLines } from "@/services/capture/scanReview";
 import type { CapturedQuote } from "@/types/forms";
@@ -16,11 +18,18 @@ export interface ScanScreenModel extends ScanPages {
 
 export function useScanScreen(initialImageUri: string | undefined): ScanScreenModel {
   const navigation = useAppNavigation();
-  const { showAlert, playHaptic } = useServices();
+  const { playHaptic } = useServices();
+  const showAlert = useAlert();
   const pages = useScanPages(initialImageUri);
   const { step, review, showReview, requestPage } = pages;
   const isCorrected = review !== undefined && hasCorrections(review);
   const allowClose = useDiscardGuard(isCorrected || review?.earlierQuote !== undefined);
+
+  function closeStep(): void {
+    if (review && step !== "recognized") showReview(review);
+    else navigation.goBack();
+  }
+  useBackButton(step !== "recognized", closeStep);
 
   async function confirmReplacement(): Promise<true | undefined> {
     if (!isCorrected) return true;
@@ -45,10 +54,7 @@ export function useScanScreen(initialImageUri: string | undefined): ScanScreenMo
     async retakePage() {
       if (await confirmReplacement()) await requestPage(review?.earlierQuote);
     },
-    closeStep() {
-      if (review && step !== "recognized") showReview(review);
-      else navigation.goBack();
-    },
+    closeStep,
     confirmQuote() {
       allowClose();
       navigation.popTo("QuoteEditor", { capture: review?.quote }, { merge: true });

@@ -1,5 +1,6 @@
 import { useStore } from "zustand";
 import { useReportWrite } from "@/hooks/ui/useToast";
+import { useAppStatus } from "@/hooks/useAppStatus";
 import { useSession } from "@/hooks/useSession";
 import type { Settings } from "@/types/settings";
 
@@ -7,5 +8,7 @@ import type { Settings } from "@/types/settings";
 export function useSettings(): [Settings, (changes: Partial<Settings>) => void] {
   const { settings } = useSession();
   const reportWrite = useReportWrite();
+  // Renders again on each return, because `lastSyncAt` and `lastExportAt` are shown as "today".
+  useAppStatus();
   return [useStore(settings), (changes) => reportWrite(settings.updateSettings(changes))];
 }

@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 import { useReportWrite, useSetToast } from "@/hooks/ui/useToast";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
+import { useSingleFlight } from "@/hooks/useSingleFlight";
 import type { SyncStatus } from "@/services/sync/syncStatus";
 
 interface SyncSettingsModel {
@@ -20,6 +21,7 @@ export function useSyncSettings(): SyncSettingsModel {
   const { syncEngine, appLock } = useSession();
   const reportWrite = useReportWrite();
   const setToast = useSetToast();
+  const runOnce = useSingleFlight();
 
   return {
     ...useStore(syncEngine.store),
@@ -27,7 +29,7 @@ export function useSyncSettings(): SyncSettingsModel {
     syncNow: () => syncEngine.syncNow(),
     async changeDirectory() {
       try {
-        if (chooseDirectory && (await appLock.runWithoutLocking(chooseDirectory)))
+        if (chooseDirectory && (await runOnce(() => appLock.runWithoutLocking(chooseDirectory))))
           await syncEngine.syncNow();
       } catch {
         setToast({ message: "Couldn’t use that folder. Try another one." });

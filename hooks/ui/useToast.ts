@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useContext } from "react";
-import { SetToastContext, ToastContext } from "@/context/ToastContext";
+import { SetToastContext, ToastContext, type SetToast } from "@/context/ToastContext";
 import type { Toast } from "@/types/controls";
 
 const WRITE_FAILURE_MESSAGE = "Couldn’t save that change. Free some space and try again.";
@@ -12,7 +12,7 @@ export function useCurrentToast(): Toast | undefined {
 }
 
 /** The returned function hides the toast when given undefined. */
-export function useSetToast(): (toast: Toast | undefined) => void {
+export function useSetToast(): SetToast {
   return useContext(SetToastContext);
 }
 
