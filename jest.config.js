@@ -9,6 +9,10 @@ const moduleNameMapper = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which doubles the duration on two cores.
+  maxWorkers: "100%",
+  // A worker retains memory from each file that loads the app.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       displayName: "node",

@@ -12,6 +12,9 @@ import { advanceClock, runAction } from "./clock";
 import { mockSystemControls } from "./systemControls";
 import { createTestServices, type TestServices } from "./testServices";
 
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
@@ -21,6 +24,8 @@ interface AppOptions extends InitialRecords {
   /** Runs before the launch. */
   configureServices?(services: TestServices): unknown;
 }
+
+export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 
 /** Launches the real `App` on fakes, at `NOW`. */
 export async function renderApp(options: AppOptions = {}) {
@@ -49,10 +54,12 @@ export async function renderApp(options: AppOptions = {}) {
     },
 
     /** Kills the app, so that it cannot write on its way out, and launches it again. */
-    async relaunchApp() {
+    async relaunchApp(launchUrl?: string) {
       storage.remainingWriteCount = 0;
       await runAction(screen.unmount);
       storage.remainingWriteCount = Infinity;
+      services.appLifecycle.setStatus("active");
+      if (launchUrl) services.linkSource.openUrl(launchUrl);
       await launchApp(services);
     },
 

@@ -1,5 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { ActionSheetIOS, Alert, BackHandler, type AlertButton } from "react-native";
+import {
+  AccessibilityInfo,
+  ActionSheetIOS,
+  Alert,
+  BackHandler,
+  type AlertButton,
+} from "react-native";
 import { runAction } from "./clock";
 
 interface Dialog {
@@ -15,6 +21,7 @@ let backHandlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];
 export function mockSystemControls() {
   dialogs = [];
   backHandlers = [];
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   jest.spyOn(Alert, "alert").mockImplementation((title, message, buttons = []) => {
     dialogs.push({ title: title ?? undefined, message, buttons });
   });
@@ -33,6 +40,11 @@ export function mockSystemControls() {
 /** Returns the open alerts and action sheets, oldest first. */
 export function listDialogs() {
   return dialogs;
+}
+
+/** Returns what the screen reader was asked to speak since the launch. */
+export function listAnnouncements() {
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
 }
 
 export async function answerDialog(label: string) {

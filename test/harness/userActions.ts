@@ -21,12 +21,20 @@ export function getField(label: string) {
   return field;
 }
 
-/** Returns the members of `texts` that are on the screen, in reading order. */
+/** Returns the members of `texts` that are on the screen, in order. List rows come last. */
 export function listVisibleTexts(texts: string[]) {
   const textsByElement = new Map(
     texts.flatMap((text) => screen.queryAllByText(text).map((element) => [element, text] as const)),
   );
-  return screen.getAllByText(/./).flatMap((element) => textsByElement.get(element) ?? []);
+  return screen.root
+    .findAll((element) => textsByElement.has(element))
+    .sort((a, b) => getRowIndex(a) - getRowIndex(b))
+    .map((element) => textsByElement.get(element)) as string[];
+}
+
+/** FlashList recycles rows, so their order in the tree is arbitrary. Returns -1 outside a row. */
+function getRowIndex(element: Element | null): number {
+  return element ? (element.props.index ?? getRowIndex(element.parent)) : -1;
 }
 
 export const pressElement = (element: Element) =>
@@ -39,13 +47,11 @@ export const openTab = (name: Name) => pressElement(screen.getByRole("tab", { na
 export const longPressElement = (element: Element) =>
   runAction(() => fireEvent(element, "longPress"));
 
-/** Presses twice before the first press has rendered, as happens on a busy phone. */
+/** The second press follows the first one's render, and precedes its asynchronous work. */
 export async function doublePressButton(name: Name) {
   const button = getButton(name);
-  await runAction(() => {
-    fireEvent.press(button, PRESS_EVENT);
-    fireEvent.press(button, PRESS_EVENT);
-  });
+  fireEvent.press(button, PRESS_EVENT);
+  await pressElement(button);
 }
 
 export async function toggleSwitch(name: Name) {
