@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { type PropsWithChildren, type ReactNode, useContext, useEffect } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,6 +18,10 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  // A modal would stay above the screen that a link or share opens.
+  useEffect(() => navigation?.addListener("blur", onClose), [navigation, onClose]);
+
   const sheetStyle = {
     marginTop: insets.top + 16,
     paddingBottom: insets.bottom + 16,

@@ -17,7 +17,9 @@ export function SimilarQuoteList({ quoteId }: { quoteId: string }): ReactNode {
         <QuoteRow
           key={quote.id}
           quote={quote}
-          onPress={() => navigation.push("QuoteDetail", { quoteId: quote.id })}
+          onPress={() =>
+            navigation.isFocused() && navigation.push("QuoteDetail", { quoteId: quote.id })
+          }
         />
       ))}
       {!quotes?.length && (

@@ -4,7 +4,7 @@ import * as modifiers from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment } from "expo-widgets";
 import { jsx } from "react/jsx-runtime";
 import { DARK_PALETTE, LIGHT_PALETTE } from "@/constants/palettes";
-import { registerWidgetHost } from "@/services/platform/widget/widgetHost";
+import { registerIosWidgetHost } from "@/services/platform/widget/iosWidgetHost";
 import type { TimelineEntry } from "@/types/widget";
 import { createTimelineEntry, LONG_TEXT } from "./timelineEntry";
 
@@ -29,7 +29,7 @@ async function renderWidget(
   entry: Partial<TimelineEntry> = {},
   environment: Partial<WidgetEnvironment> = {},
 ) {
-  await registerWidgetHost().publishTimeline([createTimelineEntry(entry)]);
+  await registerIosWidgetHost().publishTimeline([createTimelineEntry(entry)]);
   const [{ props }] = mockUpdateTimeline.mock.lastCall[0];
   const globals = { ...swiftUi, ...modifiers, _jsx: jsx, _jsxs: jsx };
   const renderLayout = runInNewContext(`(${mockLayoutsByName.get("QuoteWidget")})`, globals);
@@ -44,7 +44,7 @@ async function renderWidget(
 
 it("publishes one dated entry per timestamp", async () => {
   const entries = [1_000, 2_000].map((timestamp) => createTimelineEntry({ timestamp }));
-  await registerWidgetHost().publishTimeline(entries);
+  await registerIosWidgetHost().publishTimeline(entries);
   expect(mockUpdateTimeline.mock.lastCall[0]).toMatchObject([
     { date: new Date(1_000) },
     { date: new Date(2_000) },
