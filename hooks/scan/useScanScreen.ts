@@ -1,9 +1,10 @@
+import { useState } from "react";
 import { useDiscardGuard } from "@/hooks/editor/useDiscardGuard";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { useBackButton } from "@/hooks/navigation/useBackButton";
 import { useAlert } from "@/hooks/ui/useAlert";
 import { useServices } from "@/hooks/useServices";
-import { hasCorrections, selectLines } from "@/services/capture/scanReview";
+import { hasCorrections, selectLines, type ScannedPage } from "@/services/capture/scanReview";
 import type { CapturedQuote } from "@/types/forms";
 import { type ScanPages, useScanPages } from "./useScanPages";
 
@@ -22,7 +23,10 @@ export function useScanScreen(initialImageUri: string | undefined): ScanScreenMo
   const showAlert = useAlert();
   const pages = useScanPages(initialImageUri);
   const { step, review, showReview, requestPage } = pages;
-  const isCorrected = review !== undefined && hasCorrections(review);
+  // The page whose author or source the user corrected. Only a retake replaces those fields.
+  const [attributedPage, setAttributedPage] = useState<ScannedPage>();
+  const isTextCorrected = review !== undefined && hasCorrections(review);
+  const isCorrected = isTextCorrected || (review !== undefined && review.page === attributedPage);
   const allowClose = useDiscardGuard(isCorrected || review?.earlierQuote !== undefined);
 
   function closeStep(): void {
@@ -31,8 +35,8 @@ export function useScanScreen(initialImageUri: string | undefined): ScanScreenMo
   }
   useBackButton(step !== "recognized", closeStep);
 
-  async function confirmReplacement(): Promise<true | undefined> {
-    if (!isCorrected) return true;
+  async function confirmReplacement(losesCorrections: boolean): Promise<true | undefined> {
+    if (!losesCorrections) return true;
     return showAlert({
       title: "Replace your corrections?",
       message: "This takes the text from the image again, without the changes you typed.",
@@ -44,15 +48,17 @@ export function useScanScreen(initialImageUri: string | undefined): ScanScreenMo
   return {
     ...pages,
     async changeSelection(selectedIndexes) {
-      if (!review || !(await confirmReplacement())) return;
+      if (!review || !(await confirmReplacement(isTextCorrected))) return;
       playHaptic();
       showReview(selectLines(review, selectedIndexes));
     },
     editQuote(changes) {
-      if (review) showReview({ ...review, quote: { ...review.quote, ...changes } });
+      if (!review) return;
+      if (changes.text === undefined) setAttributedPage(review.page);
+      showReview({ ...review, quote: { ...review.quote, ...changes } });
     },
     async retakePage() {
-      if (await confirmReplacement()) await requestPage(review?.earlierQuote);
+      if (await confirmReplacement(isCorrected)) await requestPage(review?.earlierQuote);
     },
     closeStep,
     confirmQuote() {

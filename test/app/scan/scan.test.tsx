@@ -155,6 +155,24 @@ describe("corrections", () => {
   });
 });
 
+describe("a corrected author", () => {
+  beforeEach(async () => {
+    await renderReview([FIRST_LINE, SECOND_LINE, "", "— Ralph Waldo Emerson, Circles"]);
+    await fillField("Author", "R. W. Emerson");
+  });
+
+  it("survives a toggle without a question", async () => {
+    await pressCheckbox(SECOND_LINE);
+    expect(listDialogs()).toEqual([]);
+    expect(getField("Author")).toHaveDisplayValue("R. W. Emerson");
+  });
+
+  it.each(["Cancel", "Choose another photo"])("raises a question on %s", async (label) => {
+    await pressButton(label);
+    expect(listDialogs()).toHaveLength(1);
+  });
+});
+
 describe("pages", () => {
   it("continues a quote on the next page", async () => {
     const app = await renderReview(["I went to the woods because I"]);
