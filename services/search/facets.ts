@@ -48,7 +48,7 @@ function listNameFacets(records: JournalRecords, field: "author" | "source"): Fa
   for (const [name, quoteCount] of counts) {
     const searchKey = normalizeText(name);
     const facet = facetsByKey.get(searchKey) ?? { name, searchKey, quoteCount: 0 };
-    if (quoteCount > facet.quoteCount) facet.name = name;
+    if (quoteCount > (counts.get(facet.name) ?? 0)) facet.name = name;
     facet.quoteCount += quoteCount;
     facetsByKey.set(searchKey, facet);
   }

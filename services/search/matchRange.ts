@@ -6,6 +6,9 @@ import type { Quote, Reflection } from "@/types/records";
 // The number of characters that the two lines of a library row hold on a small phone.
 const VISIBLE_EXCERPT_LENGTH = 44;
 const PASSAGE_CONTEXT_LENGTH = 18;
+const ZERO_WIDTH_JOINER = "\u200d";
+// Marks (variation selectors included), skin tones and the zero-width joiner.
+const GRAPHEME_EXTENDER_PATTERN = /\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d/u;
 
 /** Returns the range of `text` that matches `searchText` first, after normalization of both. */
 export function findMatchRange(text: string, searchText: string): TextRange | undefined {
@@ -21,9 +24,22 @@ export function findMatchRange(text: string, searchText: string): TextRange | un
       codePoints.length,
       (index) => normalizeText(getPrefix(index + 1)).length > normalizedOffset,
     );
-  const startIndex = findCodePointIndex(matchStart);
-  const endIndex = Math.max(findCodePointIndex(matchStart + term.length), startIndex + 1);
+  let startIndex = findCodePointIndex(matchStart);
+  let endIndex = Math.max(
+    findCodePointIndex(matchStart + term.length),
+    // The match can end inside a code point that expands, such as a ligature.
+    findCodePointIndex(matchStart + term.length - 1) + 1,
+  );
+  while (isInsideGrapheme(codePoints, startIndex)) startIndex--;
+  while (isInsideGrapheme(codePoints, endIndex)) endIndex++;
   return { start: getPrefix(startIndex).length, end: getPrefix(endIndex).length };
+}
+
+function isInsideGrapheme(codePoints: string[], index: number): boolean {
+  if (index <= 0 || index >= codePoints.length) return false;
+  return (
+    GRAPHEME_EXTENDER_PATTERN.test(codePoints[index]) || codePoints[index - 1] === ZERO_WIDTH_JOINER
+  );
 }
 
 /** Returns the text around the match when the row's excerpt and author do not show it. */

@@ -29,6 +29,11 @@ it("combines spellings that differ in case or accents", async () => {
   ]);
 });
 
+it("names a facet by the most used of three spellings", async () => {
+  const [facet] = await createAuthorFacets(["bronte", "BRONTE", "Brontë", "Brontë"]);
+  expect(facet.name).toBe("Brontë");
+});
+
 it("does not count deleted quotes", async () => {
   const tombstone = createQuote({ source: "Emma", deletedAt: NOW.toISOString() });
   const quotes = [createQuote({ source: "Walden" }), tombstone];

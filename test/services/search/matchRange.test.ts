@@ -10,7 +10,9 @@ describe("findMatchRange", () => {
     ["a ligature", "office", "The [oﬃce] door"],
     ["text after ligatures", "door", "The ﬁrst oﬃce [door]"],
     ["a start inside a ligature", "ice", "The o[ﬃce] door"],
+    ["an end inside a ligature", "of", "The [oﬃ]ce door"],
     ["a letter that expands", "strasse", "Die [Straße] endet"],
+    ["an end inside a letter that expands", "stras", "Die [Straß]e endet"],
     ["text after an ellipsis", "then", "Wait… [then] go"],
     ["a dotted capital I", "istanbul", "İyi [İstanbul] günü"],
     ["a final sigma", "ΛΟΓΟΣ", "ο [λόγος] του"],
@@ -18,6 +20,10 @@ describe("findMatchRange", () => {
     ["collapsed whitespace", " b  c ", "a \n [b \n\t c] d"],
     ["text after emoji", "sea", "👩‍👩‍👧 🌊 [sea] 🌊"],
     ["an emoji", "🌊", "🌙[🌊]🌙"],
+    ["an emoji with a skin tone", "👍", "Yes [👍🏽] indeed"],
+    ["an emoji with a variation selector", "\u2764", "I [\u2764\ufe0f] it"],
+    ["a part of an emoji sequence", "👧", "Our [👩‍👧‍👦] home"],
+    ["a consonant with a vowel sign", "क", "यह [कि]ताब"],
     ["decomposed Hangul", "사랑", "내 [사랑] 너".normalize("NFD")],
   ])("covers %s", (_description, searchText, markedText) => {
     expect(findMatchRange(markedText.replace(/[[\]]/g, ""), searchText)).toEqual({
