@@ -59,7 +59,8 @@ export function ReviewStep({
     <FormScreen title="Scan review" actions={retakeButton} footer={footer} onClose={scan.closeStep}>
       <ScrollColumn paddingTop={8}>
         <ZoomablePage
-          key={width}
+          // A rotation changes the viewport, so it resets the zoom.
+          key={window.width}
           review={review}
           width={width}
           maxHeight={window.height * IMAGE_HEIGHT_FRACTION}

@@ -5,6 +5,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { IconButton } from "@/components/IconButton";
 import { CARD_RADIUS } from "@/constants/layout";
+import { getZoomFocus } from "@/hooks/scan/getZoomFocus";
 import { useImageZoom } from "@/hooks/scan/useImageZoom";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { extendSelection, type ScanReview, toggleIndex } from "@/services/capture/scanReview";
@@ -34,12 +35,8 @@ export function ZoomablePage({
     width,
     height: Math.max(MIN_VIEWPORT_HEIGHT, Math.min(imageSize.height, maxHeight)),
   };
-  const middleLine = blocks[selectedIndexes[Math.floor(selectedIndexes.length / 2)] ?? 0];
-  const { gesture, animatedStyle, toggleZoom } = useImageZoom(
-    viewport,
-    imageSize.height,
-    middleLine.box.y * imageSize.height,
-  );
+  const focus = getZoomFocus(blocks, selectedIndexes, imageSize, viewport);
+  const { gesture, animatedStyle, toggleZoom } = useImageZoom(viewport, imageSize.height, focus);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -7,9 +7,16 @@ import {
   useSharedValue,
 } from "react-native-reanimated";
 import type { ImageSize } from "@/types/scan";
+import type { ZoomFocus } from "./getZoomFocus";
 
 const MAX_SCALE = 4;
 const BUTTON_ZOOM_SCALE = 2;
+
+interface Transform {
+  scale: number;
+  x: number;
+  y: number;
+}
 
 interface ImageZoom {
   gesture: ComposedGesture;
@@ -20,30 +27,32 @@ interface ImageZoom {
 }
 
 /** Centers content that is smaller than the viewport; otherwise leaves no gap at either edge. */
-function limitOffset(offset: number, contentLength: number, viewportLength: number): number {
+function clampOffset(offset: number, contentLength: number, viewportLength: number): number {
   "worklet";
   const freeLength = viewportLength - contentLength;
   return freeLength > 0 ? freeLength / 2 : clamp(offset, freeLength, 0);
 }
 
-/** Pinch and pan for an image as wide as `viewport`. It starts with `focusY` at the center. */
-export function useImageZoom(viewport: ImageSize, imageHeight: number, focusY: number): ImageZoom {
+/** Pinch and pan for an image as wide as `viewport`. It starts at `focus`. */
+export function useImageZoom(
+  viewport: ImageSize,
+  imageHeight: number,
+  focus: ZoomFocus,
+): ImageZoom {
   const { width, height } = viewport;
   const minScale = Math.min(1, height / imageHeight);
 
-  const createTransform = (
-    scale: number,
-    x: number,
-    y: number,
-  ): { scale: number; x: number; y: number } => {
+  const createTransform = (scale: number, x: number, y: number): Transform => {
     "worklet";
     return {
       scale,
-      x: limitOffset(x, width * scale, width),
-      y: limitOffset(y, imageHeight * scale, height),
+      x: clampOffset(x, width * scale, width),
+      y: clampOffset(y, imageHeight * scale, height),
     };
   };
-  const transform = useSharedValue(createTransform(1, 0, height / 2 - focusY));
+  const createFocusTransform = (scale: number): Transform =>
+    createTransform(scale, width / 2 - focus.x * scale, height / 2 - focus.y * scale);
+  const transform = useSharedValue(createFocusTransform(focus.scale));
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     const { scale, x, y } = transform.get();
@@ -70,11 +79,9 @@ export function useImageZoom(viewport: ImageSize, imageHeight: number, focusY: n
       return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
     }),
     toggleZoom() {
-      const scale =
-        transform.get().scale > minScale ? minScale : Math.max(1, minScale * BUTTON_ZOOM_SCALE);
-      transform.set(
-        createTransform(scale, (width - width * scale) / 2, height / 2 - focusY * scale),
-      );
+      const zoomedScale = Math.max(focus.scale, minScale * BUTTON_ZOOM_SCALE);
+      const isZoomed = transform.get().scale > minScale;
+      transform.set(createFocusTransform(isZoomed ? minScale : zoomedScale));
     },
   };
 }
