@@ -7,12 +7,19 @@ import { useServices } from "@/hooks/useServices";
 import { formatFullDate } from "@/services/text/formatDate";
 import { AppText } from "./AppText";
 
-export function DateBadge({ date }: { date: Date }): ReactNode {
+interface DateBadgeProps {
+  date: Date;
+  /** False inside a button, so that a screen reader reads the date as part of the button. */
+  isFocusable?: boolean;
+}
+
+export function DateBadge({ date, isFocusable = true }: DateBadgeProps): ReactNode {
   const { palette } = useTheme();
   const isCurrentYear = date.getFullYear() === useServices().getNow().getFullYear();
   return (
     <View
-      accessible
+      accessible={isFocusable}
+      collapsable={false}
       role="img"
       aria-label={formatFullDate(date)}
       style={[styles.badge, { backgroundColor: palette.headerBackground }]}

@@ -44,7 +44,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Column onAccessibilityEscape={onClose} style={[styles.sheet, sheetStyle]}>
+        <Column
+          // A flattened view would not receive VoiceOver's escape gesture from its children.
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, sheetStyle]}
+        >
           <View style={styles.bar}>
             <AppText role="heading" variant="section" numberOfLines={2} style={styles.title}>
               {title}

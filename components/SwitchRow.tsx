@@ -15,6 +15,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
     <Row {...rowProps}>
       <Switch
         aria-label={rowProps.title}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={rowProps.title}
         value={isOn}
         onValueChange={onChange}
         trackColor={{ false: palette.switchTrack, true: palette.switchTrackOn }}

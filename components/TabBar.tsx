@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { useStore } from "zustand";
 import { PILL_RADIUS } from "@/constants/layout";
 import { MAX_COMPACT_FONT_SCALE } from "@/constants/typography";
@@ -18,6 +18,11 @@ const TABS = [
   { label: "Settings", icon: "cog-outline", routeName: "Settings" },
 ] as const;
 
+// iOS ignores the "tablist" and "tab" roles. VoiceOver reads a button in a tab bar as a tab.
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { palette } = useTheme();
   const { syncEngine } = useSession();
@@ -34,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   };
 
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View {...BAR_ROLE_PROPS} collapsable={false} style={[styles.bar, barStyle]}>
       {TABS.map(({ label, icon, routeName }) => {
         const isSelected = state.routes[state.index].name === routeName;
         const hasBadge = routeName === "Settings" && isSyncBlocked;
@@ -42,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={label}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={hasBadge ? `${label}, sync needs attention` : label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName, {})}

@@ -46,7 +46,7 @@ export function QuoteRow({
             />
           </View>
         ) : (
-          <DateBadge date={new Date(quote.createdAt)} />
+          <DateBadge date={new Date(quote.createdAt)} isFocusable={false} />
         )}
         <QuoteSummary quote={quote} searchText={searchText} />
       </Touchable>

@@ -56,7 +56,7 @@ export function QuoteSummary({
         </AppText>
         {reflections.length > 0 && (
           <View
-            accessible
+            collapsable={false}
             role="img"
             aria-label={formatCount(reflections.length, "reflection")}
             style={styles.count}

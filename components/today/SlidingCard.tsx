@@ -36,12 +36,11 @@ export function SlidingCard({ quoteId, exitSide, ...handlers }: SlidingCardProps
 
   return (
     <ScrollView
-      aria-hidden={exitSide !== undefined}
       style={[StyleSheet.absoluteFill, exitSide && styles.outgoing]}
       contentContainerStyle={styles.scrollContent}
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.page, animatedStyle]}>
+        <Animated.View aria-hidden={exitSide !== undefined} style={[styles.page, animatedStyle]}>
           <Column>
             <TodayCard quoteId={quoteId} />
           </Column>

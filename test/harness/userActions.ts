@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import { runAction } from "./clock";
@@ -14,6 +14,12 @@ export const getCheckbox = (name: Name) => screen.getByRole("checkbox", { name }
 export const getHeading = (name: Name) => screen.getByRole("heading", { name });
 export const getRadio = (name: Name) => screen.getByRole("radio", { name });
 export const getSwitch = (name: Name) => screen.getByRole("switch", { name });
+
+export const queryTabBar = () =>
+  screen.root.findAll((element) => element.props.accessibilityRole === "tabbar").at(0);
+
+/** On iOS, a tab is a button in a tab bar. */
+export const getTab = (name: Name) => within(queryTabBar()!).getByRole("button", { name });
 
 export function getField(label: string) {
   const field = screen.getAllByLabelText(label).find(({ props }) => props.onChangeText);
@@ -43,7 +49,7 @@ export const pressButton = (name: Name) => pressElement(getButton(name));
 export const pressCheckbox = (name: Name) => pressElement(getCheckbox(name));
 export const pressRadio = (name: Name) => pressElement(getRadio(name));
 export const pressLink = (name: Name) => pressElement(screen.getByRole("link", { name }));
-export const openTab = (name: Name) => pressElement(screen.getByRole("tab", { name }));
+export const openTab = (name: Name) => pressElement(getTab(name));
 export const longPressElement = (element: Element) =>
   runAction(() => fireEvent(element, "longPress"));
 

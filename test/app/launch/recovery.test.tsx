@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { BUCKET_KEYS } from "@/services/storage/storageKeys";
 import { createQuote } from "@/test/factories";
-import { doublePressButton, getHeading, pressButton, renderApp } from "@/test/harness";
+import { doublePressButton, getHeading, pressButton, queryTabBar, renderApp } from "@/test/harness";
 
 const CORRUPT_VALUE = "{truncated";
 const quote = createQuote();
@@ -17,7 +17,7 @@ async function launchWithBucket(value: string) {
 it("shows the recovery screen, not an empty journal, for an unreadable bucket", async () => {
   await launchWithBucket(CORRUPT_VALUE);
   expect(getHeading("Couldn’t open your journal")).toBeOnTheScreen();
-  expect(screen.queryByRole("tab")).toBeNull();
+  expect(queryTabBar()).toBeUndefined();
 });
 
 it("asks for an update when a bucket has a newer schemaVersion", async () => {

@@ -5,12 +5,13 @@ import {
   addQuote,
   advanceClock,
   getButton,
+  getTab,
   openTab,
   pressButton,
   renderApp,
   runAction,
-  toggleSwitch,
   type TestApp,
+  toggleSwitch,
 } from "@/test/harness";
 
 const quote = createQuote();
@@ -105,7 +106,7 @@ describe("after an account change", () => {
 
   it("sends nothing, and marks the Settings tab", async () => {
     const app = await renderAccountQuestion();
-    expect(screen.getByRole("tab", { name: /sync needs attention/ })).toBeOnTheScreen();
+    expect(getTab(/sync needs attention/)).toBeOnTheScreen();
     expect(app.cloudStore.listRecords()).toEqual([]);
   });
 
