@@ -1,10 +1,14 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
 import type { IconName, LabeledAction } from "@/types/controls";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { CardIllustration } from "./CardIllustration";
+
+const PADDING = 32;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -16,7 +20,7 @@ interface EmptyStateProps extends PropsWithChildren {
   isAnnounced?: boolean;
 }
 
-/** The empty or error state of a screen. */
+/** The empty or error state of a screen. Above a keyboard, it omits its illustration. */
 export function EmptyState({
   icon,
   title,
@@ -27,9 +31,15 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   useAnnouncement(isAnnounced ? title : undefined);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = Math.max(useBottomInset(), keyboardHeight) + PADDING;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <CardIllustration icon={icon} />
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {keyboardHeight === 0 && <CardIllustration icon={icon} />}
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
       </AppText>
@@ -46,7 +56,13 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8, padding: 32 },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    padding: PADDING,
+  },
   text: { maxWidth: 320, textAlign: "center" },
   actions: { width: "100%", maxWidth: 264, gap: 8, marginTop: 12 },
 });

@@ -7,7 +7,7 @@ import {
   useEffect,
   useState,
 } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import type { Toast } from "@/types/controls";
 
 const TOAST_DURATION_MS = 3_000;
@@ -24,6 +24,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timeout = setTimeout(() => setToast(undefined), durationMs);

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { ButtonGroup } from "@/components/ButtonGroup";
 import { Chip } from "@/components/Chip";
@@ -24,6 +24,11 @@ export function FacetFilter({
   const [isOpen, setIsOpen] = useState(false);
   const selectionLabel = selectedNames.join(" + ");
 
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function applySelection(names: string[]): void {
     onChange(names);
     setIsOpen(false);
@@ -43,7 +48,7 @@ export function FacetFilter({
         variant={selectionLabel ? "selected" : "control"}
         label={selectionLabel || label}
         trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
         style={styles.chip}
       />
       {isOpen && (

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import { Keyboard } from "react-native";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { usePickImage } from "@/hooks/scan/usePickImage";
 import { useSetToast } from "@/hooks/ui/useToast";
@@ -54,8 +53,6 @@ export function useQuoteCapture(
 
   return {
     async pasteText() {
-      // The keyboard would cover the toast.
-      Keyboard.dismiss();
       const text = await clipboard.readText();
       if (!text.trim()) return setToast({ message: "The clipboard is empty. Copy a quote first." });
       // `values` can be stale after the read, so the text takes the same route as a scan.
