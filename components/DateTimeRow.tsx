@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
+import { useBlurListener } from "@/hooks/navigation/useBlurListener";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { useServices } from "@/hooks/useServices";
 import { formatFullDate, formatTime } from "@/services/text/formatDate";
@@ -17,6 +18,7 @@ export function DateTimeRow({ title, mode, value, onChange }: DateTimeRowProps):
   const { DateTimePicker } = useServices();
   const { isDark } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
+  useBlurListener(() => setIsOpen(false));
 
   function openPicker(): void {
     Keyboard.dismiss();

@@ -1,9 +1,9 @@
-import { NavigationContext } from "@react-navigation/native";
-import { type PropsWithChildren, type ReactNode, useContext, useEffect } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HEADER_RADIUS } from "@/constants/layout";
+import { useBlurListener } from "@/hooks/navigation/useBlurListener";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { AppText } from "./AppText";
 import { Column } from "./Column";
@@ -18,9 +18,7 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
-  const navigation = useContext(NavigationContext);
-  // A modal would stay above the screen that a link or share opens.
-  useEffect(() => navigation?.addListener("blur", onClose), [navigation, onClose]);
+  useBlurListener(onClose);
 
   const sheetStyle = {
     marginTop: insets.top + 16,
@@ -43,7 +41,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         onPress={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
         <Column
           // A flattened view would not receive VoiceOver's escape gesture from its children.
           collapsable={false}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Banner } from "@/components/Banner";
 import { IconButton } from "@/components/IconButton";
 import { InterpretationSection } from "@/components/interpretation/InterpretationSection";
@@ -18,9 +19,12 @@ import type { RouteProps } from "@/types/navigation";
 export function QuoteDetailScreen({ route, navigation }: RouteProps<"QuoteDetail">): ReactNode {
   const { quoteId } = route.params;
   return (
-    <Screen>
-      <QuoteDetail key={quoteId} quoteId={quoteId} onBack={navigation.goBack} />
-    </Screen>
+    // Above an open editor, iOS presents this screen as a sheet, which has its own insets.
+    <SafeAreaProvider>
+      <Screen>
+        <QuoteDetail key={quoteId} quoteId={quoteId} onBack={navigation.goBack} />
+      </Screen>
+    </SafeAreaProvider>
   );
 }
 

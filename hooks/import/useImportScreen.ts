@@ -1,6 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useBackButton } from "@/hooks/navigation/useBackButton";
 import { useAlert } from "@/hooks/ui/useAlert";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
@@ -39,6 +40,7 @@ export function useImportScreen(): ImportScreenModel {
   const showSources = (): void => setStep({ name: "sources" });
   // Leaving would hide the summary, and a failure, of an import that goes on regardless.
   usePreventRemove(step.name === "importing", () => undefined);
+  useBackButton(["preview", "unreadable", "interrupted"].includes(step.name), showSources);
 
   async function readFile(file: PickedFile, dateOrder?: ParseOptions["dateOrder"]): Promise<void> {
     const onProgress = (fraction: number): void => setStep({ name: "reading", fraction });

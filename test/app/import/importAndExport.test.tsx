@@ -60,6 +60,13 @@ describe("import", () => {
     expect(await app.readQuotes()).toEqual([]);
   });
 
+  it("returns from the preview to the sources on Android back", async () => {
+    await renderImport(CSV);
+    await pressButton("Choose a file");
+    await pressAndroidBack();
+    expect(getButton("Choose a file")).toBeOnTheScreen();
+  });
+
   it("shows progress, which Android back does not close", async () => {
     const app = await renderImport(CSV);
     deferCalls(app.storage, "writeValues");

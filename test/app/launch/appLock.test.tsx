@@ -3,6 +3,7 @@ import { deleteQuotes } from "@/services/journal/operations/deletion";
 import { createQuote, createReflection } from "@/test/factories";
 import {
   advanceClock,
+  answerDialog,
   deferCalls,
   fillField,
   getButton,
@@ -14,8 +15,8 @@ import {
   pressButton,
   renderApp,
   runAction,
-  toggleSwitch,
   type TestApp,
+  toggleSwitch,
 } from "@/test/harness";
 
 const quote = createQuote();
@@ -134,6 +135,16 @@ describe("after the unlock", () => {
     await openTab("Add");
     await fillField("Quote", "Typed.");
     await app.leaveAndReturn();
+    await unlockApp(app);
+    expect(getField("Quote")).toHaveDisplayValue("Typed.");
+  });
+
+  it("ignores an answer to an alert that stays above the next lock", async () => {
+    await openTab("Add");
+    await fillField("Quote", "Typed.");
+    await pressButton("Cancel");
+    await app.leaveAndReturn();
+    await answerDialog("Discard");
     await unlockApp(app);
     expect(getField("Quote")).toHaveDisplayValue("Typed.");
   });

@@ -62,6 +62,23 @@ describe("a link", () => {
     expect(getHeading("Today")).toBeOnTheScreen();
   });
 
+  it("closes an open sheet", async () => {
+    const app = await renderApp(records);
+    await openTab("Library");
+    await pressButton("Tags");
+    await openUrl(app, quoteUrl);
+    expect(screen.queryByText("Filter by tags", { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("closes an open time picker", async () => {
+    const app = await renderApp({ ...records, settings: { isReminderEnabled: true } });
+    await pressSettingsRow("Reminder time");
+    await openUrl(app, quoteUrl);
+    expect(
+      screen.queryByLabelText("Date and time picker", { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
   it("explains an unknown id, and leads to Library", async () => {
     await launchWithUrl("keepline://quote/unknown");
     expect(getHeading("This quote isn’t here")).toBeOnTheScreen();
