@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HEADER_RADIUS, MIN_TOUCH_SIZE } from "@/constants/layout";
 import { MAX_COMPACT_FONT_SCALE } from "@/constants/typography";
+import { useIsPhoneLandscape } from "@/hooks/ui/useIsPhoneLandscape";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { AppText } from "./AppText";
 import { Column } from "./Column";
@@ -11,6 +12,8 @@ import { IconButton } from "./IconButton";
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
   subtitle?: string;
+  /** Renders below the title, or beside it on a phone in landscape. */
+  control?: ReactNode;
   actions?: ReactNode;
   onBack?(): void;
   onClose?(): void;
@@ -20,6 +23,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
 export function ScreenHeader({
   title,
   subtitle,
+  control,
   actions,
   onBack,
   onClose,
@@ -27,6 +31,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactNode {
   const { palette } = useTheme();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const paddingTop = useSafeAreaInsets().top + 12;
   const titleVariant = onBack ? "heading" : "title";
   const background = [styles.background, { backgroundColor: palette.headerBackground }];
@@ -57,8 +62,10 @@ export function ScreenHeader({
               </AppText>
             )}
           </View>
+          {isPhoneLandscape && control && <View style={styles.control}>{control}</View>}
           {actions && <View style={styles.actions}>{actions}</View>}
         </View>
+        {!isPhoneLandscape && control}
         {children}
       </Column>
     </View>
@@ -74,5 +81,6 @@ const styles = StyleSheet.create({
   column: { gap: 12, paddingBottom: 8 },
   bar: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: MIN_TOUCH_SIZE },
   titles: { flex: 1 },
+  control: { flex: 2.5 },
   actions: { flexDirection: "row", gap: 8 },
 });

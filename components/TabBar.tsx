@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { useStore } from "zustand";
 import { PILL_RADIUS } from "@/constants/layout";
 import { MAX_COMPACT_FONT_SCALE } from "@/constants/typography";
+import { useIsPhoneLandscape } from "@/hooks/ui/useIsPhoneLandscape";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { useSession } from "@/hooks/useSession";
 import { AppText } from "./AppText";
@@ -25,6 +26,7 @@ const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { palette } = useTheme();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const { syncEngine } = useSession();
   const isSyncBlocked = useStore(
     syncEngine.store,
@@ -51,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             aria-label={hasBadge ? `${label}, sync needs attention` : label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName, {})}
-            style={styles.tab}
+            style={[styles.tab, isPhoneLandscape && styles.landscapeTab]}
           >
             <View
               style={[
@@ -75,6 +77,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1 },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 8 },
+  landscapeTab: { flexDirection: "row", gap: 6, paddingVertical: 0 },
   pill: {
     width: 58,
     height: 30,

@@ -5,5 +5,5 @@ export const PILL_RADIUS = 26;
 export const BUTTON_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
-/** From this window width, Library and Quote Detail stand side by side. */
+/** From this window width, a tablet shows Library and Quote Detail side by side. */
 export const SPLIT_VIEW_MIN_WIDTH = 768;

@@ -54,11 +54,16 @@ export function TagsScreen({ navigation }: RouteProps<"Tags">): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Tags" subtitle={formatCount(tagCount, "tag")} onBack={navigation.goBack}>
-        {tagCount > 0 && (
-          <SearchField label="Search tags" value={searchText} onChangeText={setSearchText} />
-        )}
-      </ScreenHeader>
+      <ScreenHeader
+        title="Tags"
+        subtitle={formatCount(tagCount, "tag")}
+        onBack={navigation.goBack}
+        control={
+          tagCount > 0 && (
+            <SearchField label="Search tags" value={searchText} onChangeText={setSearchText} />
+          )
+        }
+      />
       {tags.length === 0 ? (
         emptyState
       ) : (

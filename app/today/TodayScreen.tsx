@@ -50,14 +50,19 @@ export function TodayScreen(): ReactNode {
   );
   return (
     <Screen footer={footer}>
-      <ScreenHeader title="Today" subtitle={dateLabel} actions={<TodayToolbar quoteId={quoteId} />}>
-        <SegmentedControl
-          label="Revisit mode"
-          options={REVISIT_MODE_OPTIONS}
-          value={mode}
-          onChange={setMode}
-        />
-      </ScreenHeader>
+      <ScreenHeader
+        title="Today"
+        subtitle={dateLabel}
+        actions={<TodayToolbar quoteId={quoteId} />}
+        control={
+          <SegmentedControl
+            label="Revisit mode"
+            options={REVISIT_MODE_OPTIONS}
+            value={mode}
+            onChange={setMode}
+          />
+        }
+      />
       <CardDeck
         quoteId={quoteId}
         previousId={previousId}

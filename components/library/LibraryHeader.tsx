@@ -37,14 +37,21 @@ export function LibraryHeader({ library }: { library: LibraryScreenModel }): Rea
       </>
     ),
   };
+  const searchField = (
+    <SearchField
+      label="Search"
+      placeholder="Quotes, authors, reflections"
+      value={query.searchText}
+      onChangeText={(searchText) => updateQuery({ searchText })}
+    />
+  );
+
   return (
-    <ScreenHeader subtitle={countLabel} {...(selection.checkedIds ? selectionBar : defaultBar)}>
-      <SearchField
-        label="Search"
-        placeholder="Quotes, authors, reflections"
-        value={query.searchText}
-        onChangeText={(searchText) => updateQuery({ searchText })}
-      />
+    <ScreenHeader
+      subtitle={countLabel}
+      control={searchField}
+      {...(selection.checkedIds ? selectionBar : defaultBar)}
+    >
       <FilterBar
         filters={query.filters}
         onChange={(changes) => updateQuery({ filters: { ...query.filters, ...changes } })}

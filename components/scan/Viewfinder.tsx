@@ -6,6 +6,7 @@ import { Column } from "@/components/Column";
 import { IconButton } from "@/components/IconButton";
 import { CARD_RADIUS } from "@/constants/layout";
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
+import { useIsPhoneLandscape } from "@/hooks/ui/useIsPhoneLandscape";
 import { useTheme } from "@/hooks/ui/useTheme";
 
 const SHUTTER_SIZE = 72;
@@ -19,6 +20,7 @@ interface ViewfinderProps {
 export function Viewfinder({ onCapture, onChoosePhoto, onFailure }: ViewfinderProps): ReactNode {
   const { palette } = useTheme();
   const paddingBottom = useBottomInset() + 20;
+  const isPhoneLandscape = useIsPhoneLandscape();
   const cameraRef = useRef<CameraView>(null);
   const [canCapture, setCanCapture] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -32,20 +34,22 @@ export function Viewfinder({ onCapture, onChoosePhoto, onFailure }: ViewfinderPr
   }
 
   return (
-    <Column style={[styles.column, { paddingBottom }]}>
-      <View style={[styles.preview, { backgroundColor: palette.scrim }]}>
-        <CameraView
-          ref={cameraRef}
-          enableTorch={isTorchOn}
-          onCameraReady={() => setCanCapture(true)}
-          onMountError={onFailure}
-          style={StyleSheet.absoluteFill}
-        />
+    <Column style={[styles.column, isPhoneLandscape && styles.landscapeColumn, { paddingBottom }]}>
+      <View style={styles.camera}>
+        <View style={[styles.preview, { backgroundColor: palette.scrim }]}>
+          <CameraView
+            ref={cameraRef}
+            enableTorch={isTorchOn}
+            onCameraReady={() => setCanCapture(true)}
+            onMountError={onFailure}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+        <AppText variant="caption" color="textSecondary" style={styles.hint}>
+          Hold the page flat and fill the frame
+        </AppText>
       </View>
-      <AppText variant="caption" color="textSecondary" style={styles.hint}>
-        Hold the page flat and fill the frame
-      </AppText>
-      <View style={styles.controls}>
+      <View style={[styles.controls, isPhoneLandscape && styles.landscapeControls]}>
         <IconButton label="Choose a photo" icon="image-outline" onPress={onChoosePhoto} />
         <IconButton
           label="Take photo"
@@ -69,8 +73,11 @@ export function Viewfinder({ onCapture, onChoosePhoto, onFailure }: ViewfinderPr
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: 12, paddingTop: 8 },
+  landscapeColumn: { flexDirection: "row" },
+  camera: { flex: 1, gap: 12 },
   preview: { flex: 1, overflow: "hidden", borderRadius: CARD_RADIUS },
   hint: { textAlign: "center" },
   controls: { flexDirection: "row", alignItems: "center", justifyContent: "space-evenly" },
+  landscapeControls: { flexDirection: "column" },
   shutter: { width: SHUTTER_SIZE, height: SHUTTER_SIZE, borderRadius: SHUTTER_SIZE / 2 },
 });

@@ -6,6 +6,7 @@ import { SORT_OPTIONS } from "@/constants/options";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { useActionMenu } from "@/hooks/ui/useActionMenu";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useIsPhoneLandscape } from "@/hooks/ui/useIsPhoneLandscape";
 import { useJournal } from "@/hooks/useJournal";
 import { useSession } from "@/hooks/useSession";
 import { hasFilters, NO_FILTERS } from "@/services/search/libraryFilters";
@@ -46,7 +47,8 @@ export function useLibraryScreen(): LibraryScreenModel {
   const countLabel = `${isFiltered ? `${formatNumber(matchCount)} of ` : ""}${formatCount(quoteCount, "quote")}`;
   useAnnouncement(isFiltered ? countLabel : undefined);
 
-  const isSplitView = useWindowDimensions().width >= SPLIT_VIEW_MIN_WIDTH;
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const isSplitView = useWindowDimensions().width >= SPLIT_VIEW_MIN_WIDTH && !isPhoneLandscape;
   const [pressedId, setPressedId] = useState<string>();
   const openedId = useJournal((records) => pressedId && records.getVisibleQuote(pressedId)?.id);
   const detailId = openedId ?? listedIds.at(0);

@@ -27,6 +27,13 @@ interface AppOptions extends InitialRecords {
 
 export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 
+export async function rotateWindow() {
+  const window = Dimensions.get("window");
+  await runAction(() =>
+    Dimensions.set({ window: { ...window, width: window.height, height: window.width } }),
+  );
+}
+
 /** Launches the real `App` on fakes, at `NOW`. */
 export async function renderApp(options: AppOptions = {}) {
   jest.useFakeTimers({ now: NOW });
