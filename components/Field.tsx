@@ -2,9 +2,8 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { AppText } from "./AppText";
-import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
 
-interface FieldProps extends PropsWithChildren {
+export interface FieldProps extends PropsWithChildren {
   label: string;
   error?: string;
 }
@@ -26,20 +25,6 @@ export function Field({ label, error, children }: FieldProps): ReactNode {
       </View>
       {children}
     </View>
-  );
-}
-
-/** A field with one text input, and `children` below it. */
-export function TextField({
-  error,
-  children,
-  ...inputProps
-}: FieldProps & AppTextInputProps): ReactNode {
-  return (
-    <Field label={inputProps.label} error={error}>
-      <AppTextInput {...inputProps} />
-      {children}
-    </Field>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { QuoteDetail } from "@/app/quote/QuoteDetailScreen";
 import { LibraryHeader } from "@/components/library/LibraryHeader";
 import { LibraryList } from "@/components/library/LibraryList";
 import { SelectionActions } from "@/components/library/SelectionActions";
 import { NoQuotesState } from "@/components/quote/NoQuotesState";
+import { QuoteDetail } from "@/components/quote/QuoteDetail";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { useLibraryScreen } from "@/hooks/library/useLibraryScreen";

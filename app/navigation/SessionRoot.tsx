@@ -2,7 +2,7 @@ import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { SessionContext } from "@/context/SessionContext";
-import { ToastProvider } from "@/context/ToastContext";
+import { ToastProvider } from "@/context/ToastProvider";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { useServices } from "@/hooks/useServices";
 import { getEditorRoute } from "@/services/drafts/draftKey";

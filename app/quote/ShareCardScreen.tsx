@@ -22,11 +22,11 @@ const BACKGROUND_OPTIONS = [
 export function ShareCardScreen({ route, navigation }: RouteProps<"ShareCard">): ReactNode {
   const { quote, background, cardRef, isSharing, setBackground, shareImage, shareText } =
     useShareCardScreen(route.params.quoteId);
-  const frame = { title: "Share quote", onClose: navigation.goBack };
+  const screenProps = { title: "Share quote", onClose: navigation.goBack };
 
   if (!quote) {
     return (
-      <FormScreen {...frame}>
+      <FormScreen {...screenProps}>
         <MissingQuoteState />
       </FormScreen>
     );
@@ -36,7 +36,7 @@ export function ShareCardScreen({ route, navigation }: RouteProps<"ShareCard">):
   const textAction = { label: "Share as text", onPress: () => shareText(quote) };
   if (!fontSize) {
     return (
-      <FormScreen {...frame}>
+      <FormScreen {...screenProps}>
         <EmptyState
           icon="text-long"
           title="Too long for a picture"
@@ -54,7 +54,7 @@ export function ShareCardScreen({ route, navigation }: RouteProps<"ShareCard">):
     </>
   );
   return (
-    <FormScreen {...frame} footer={footer}>
+    <FormScreen {...screenProps} footer={footer}>
       <ScrollColumn paddingTop={8}>
         <SegmentedControl
           label="Background"

@@ -35,7 +35,7 @@ export function AboutScreen({ navigation }: RouteProps<"About">): ReactNode {
     <Screen>
       <ScreenHeader title="About" onBack={navigation.goBack} />
       <ScrollColumn paddingTop={40}>
-        <View style={styles.identity}>
+        <View style={styles.appInfo}>
           <CardIllustration icon="format-quote-open" />
           <AppText variant="heading">Keepline</AppText>
           <AppText color="textSecondary">Version {appVersion}</AppText>
@@ -77,5 +77,5 @@ export function AboutScreen({ navigation }: RouteProps<"About">): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: "center" },
+  appInfo: { alignItems: "center" },
 });

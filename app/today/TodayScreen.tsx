@@ -6,7 +6,7 @@ import { NoQuotesState } from "@/components/quote/NoQuotesState";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { CardDeck } from "@/components/today/CardDeck";
+import { CardCarousel } from "@/components/today/CardCarousel";
 import { TodayToolbar } from "@/components/today/TodayToolbar";
 import { BUTTON_HEIGHT } from "@/constants/layout";
 import { REVISIT_MODE_OPTIONS } from "@/constants/options";
@@ -63,7 +63,7 @@ export function TodayScreen(): ReactNode {
           />
         }
       />
-      <CardDeck
+      <CardCarousel
         quoteId={quoteId}
         previousId={previousId}
         onNext={showNext}

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
-import { TextField } from "@/components/Field";
 import { RowGroup } from "@/components/RowGroup";
+import { TextField } from "@/components/TextField";
 
 interface LongTextFieldProps extends ComponentProps<typeof TextField> {
   minHeight: number;

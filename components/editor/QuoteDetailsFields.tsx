@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
-import { TextField } from "@/components/Field";
 import { RowGroup } from "@/components/RowGroup";
+import { TextField } from "@/components/TextField";
 import type { EditorForm } from "@/hooks/editor/useEditorForm";
 import { listAuthorFacets, listSourceFacets } from "@/services/search/facets";
 import type { QuoteFormValues } from "@/types/forms";

@@ -10,7 +10,7 @@ import { useTheme } from "@/hooks/ui/useTheme";
 
 export function InterpretationCard({ model }: { model: InterpretationModel }): ReactNode {
   const { palette } = useTheme();
-  const { interpretation, isOutdated, deleteOutput, offerThemeAsTag } = model;
+  const { interpretation, isOutdated, deleteOutput, confirmThemeTag } = model;
   if (!interpretation) return null;
 
   const { kind, content, themes = [] } = interpretation;
@@ -50,7 +50,7 @@ export function InterpretationCard({ model }: { model: InterpretationModel }): R
               icon="plus"
               label={theme}
               accessibilityHint="Offers to add it as a tag"
-              onPress={() => offerThemeAsTag(theme)}
+              onPress={() => confirmThemeTag(theme)}
             />
           ))}
         </ChipGroup>

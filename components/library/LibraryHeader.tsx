@@ -12,7 +12,7 @@ export function LibraryHeader({ library }: { library: LibraryScreenModel }): Rea
   const navigation = useAppNavigation();
   const { query, selection, countLabel, updateQuery, showListMenu } = library;
 
-  const selectionBar = {
+  const selectionProps = {
     title: `${formatNumber(selection.selectedCount)} selected`,
     onClose: selection.endSelection,
     actions: (
@@ -24,7 +24,7 @@ export function LibraryHeader({ library }: { library: LibraryScreenModel }): Rea
       />
     ),
   };
-  const defaultBar = {
+  const defaultProps = {
     title: "Library",
     actions: (
       <>
@@ -50,7 +50,7 @@ export function LibraryHeader({ library }: { library: LibraryScreenModel }): Rea
     <ScreenHeader
       subtitle={countLabel}
       control={searchField}
-      {...(selection.checkedIds ? selectionBar : defaultBar)}
+      {...(selection.checkedIds ? selectionProps : defaultProps)}
     >
       <FilterBar
         filters={query.filters}

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/Button";
-import { TextField } from "@/components/Field";
 import { RowGroup } from "@/components/RowGroup";
 import { Sheet } from "@/components/Sheet";
+import { TextField } from "@/components/TextField";
 import { getTagNameError } from "@/services/journal/schemas/tag";
 
 export interface TagSheetProps {

@@ -38,10 +38,10 @@ export const SwipeableQuoteRow = memo(function SwipeableQuoteRow({
   if (!quote) return null;
 
   // The release of a drag can also count as a press.
-  const isAtRest = (): boolean => dragX.get() === 0;
+  const isDragging = (): boolean => dragX.get() !== 0;
   return (
     <Column style={styles.row}>
-      <View style={[StyleSheet.absoluteFill, styles.hints]}>
+      <View style={[StyleSheet.absoluteFill, styles.actionIcons]}>
         <Icon name={quote.isFavorite ? "star-off-outline" : "star"} size={28} color="favorite" />
         <Icon name="trash-can-outline" size={28} color="danger" />
       </View>
@@ -50,8 +50,8 @@ export const SwipeableQuoteRow = memo(function SwipeableQuoteRow({
           <QuoteRow
             {...rowState}
             quote={quote}
-            onPress={() => isAtRest() && onPress(quoteId)}
-            onLongPress={() => isAtRest() && onLongPress(quoteId)}
+            onPress={() => !isDragging() && onPress(quoteId)}
+            onLongPress={() => !isDragging() && onLongPress(quoteId)}
             accessibilityActions={[
               { name: "favorite", label: getFavoriteLabel(quote) },
               { name: "delete", label: "Delete" },
@@ -68,7 +68,7 @@ export const SwipeableQuoteRow = memo(function SwipeableQuoteRow({
 
 const styles = StyleSheet.create({
   row: { paddingBottom: 10, overflow: "hidden" },
-  hints: {
+  actionIcons: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",

@@ -28,7 +28,7 @@ export function ReflectionEntry({
   const showMenu = useReflectionMenu(reflection);
   return (
     <View style={styles.entry}>
-      <View style={styles.rail}>
+      <View style={styles.dateColumn}>
         <DateBadge date={parseEntryDate(reflection.entryDate)} />
         {!isLast && <View style={[styles.line, { backgroundColor: palette.border }]} />}
       </View>
@@ -64,7 +64,7 @@ export function ReflectionEntry({
 
 const styles = StyleSheet.create({
   entry: { flexDirection: "row", gap: 12 },
-  rail: { alignItems: "center" },
+  dateColumn: { alignItems: "center" },
   line: { flex: 1, width: 2 },
   card: { flex: 1, gap: 4, minHeight: 52, paddingHorizontal: 14, paddingVertical: 14 },
   spacedCard: { marginBottom: 10 },

@@ -13,7 +13,7 @@ export function CollectionSection(): ReactNode {
   const { getNow } = useServices();
   const [{ lastExportAt }] = useSettings();
   const { activeFormat, startExport } = useExport();
-  const lastExport = lastExportAt
+  const lastExportLabel = lastExportAt
     ? `Last exported ${formatRelativeDay(new Date(lastExportAt), getNow())}`
     : "A full backup. Not exported yet";
   return (
@@ -22,7 +22,7 @@ export function CollectionSection(): ReactNode {
       <ButtonRow
         icon="tray-arrow-up"
         title="Export JSON"
-        description={lastExport}
+        description={lastExportLabel}
         isBusy={activeFormat === "json"}
         onPress={() => startExport("json")}
       />

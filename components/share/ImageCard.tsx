@@ -24,7 +24,7 @@ interface ImageCardProps {
   ref: Ref<View>;
 }
 
-/** The shared picture. It ignores the device's appearance and text size. */
+/** The shared image. It ignores the device's appearance and text size. */
 export function ImageCard({ quote, background, fontSize, ref }: ImageCardProps): ReactNode {
   const { theme, top, bottom, panel } = BACKGROUNDS[background];
   const { palette, shadows } = theme;
@@ -36,7 +36,7 @@ export function ImageCard({ quote, background, fontSize, ref }: ImageCardProps):
   const sourceText = formatSource(quote);
   return (
     <ThemeContext value={theme}>
-      <View ref={ref} collapsable={false} style={styles.picture}>
+      <View ref={ref} collapsable={false} style={styles.image}>
         <LinearGradient colors={[palette[top], palette[bottom]]} style={StyleSheet.absoluteFill} />
         <Card style={[styles.frame, { boxShadow: shadows.high }]}>
           <View style={[styles.panel, { backgroundColor: palette[panel] }]}>
@@ -69,7 +69,7 @@ export function ImageCard({ quote, background, fontSize, ref }: ImageCardProps):
 }
 
 const styles = StyleSheet.create({
-  picture: {
+  image: {
     minHeight: CARD_WIDTH * 1.25,
     justifyContent: "center",
     paddingHorizontal: 24,

@@ -24,30 +24,30 @@ export function useQuoteCapture(
   const { clipboard } = useServices();
   const pickImage = usePickImage();
   const setToast = useSetToast();
-  const replaceOfferRef = useRef<Toast>(undefined);
+  const replaceToastRef = useRef<Toast>(undefined);
 
   const replaceText = useEffectEvent((capture: CapturedQuote) =>
     updateValues(mergeCapture({ ...values, text: "" }, capture)),
   );
 
-  const takeCapture = useEffectEvent((capture: CapturedQuote) => {
+  const applyCapture = useEffectEvent((capture: CapturedQuote) => {
     navigation.setParams({ capture: undefined });
     updateValues(mergeCapture(values, capture));
     if (values.text.trim() === "") return;
-    replaceOfferRef.current = {
+    replaceToastRef.current = {
       message: "Added after your text",
       action: { label: "Replace instead", onPress: () => replaceText(capture) },
     };
-    setToast(replaceOfferRef.current);
+    setToast(replaceToastRef.current);
   });
 
   useEffect(() => {
-    if (routeCapture) takeCapture(routeCapture);
+    if (routeCapture) applyCapture(routeCapture);
   }, [routeCapture]);
 
-  // The offer acts on this form, so it closes with the editor.
+  // The toast's action changes this form, so it closes with the editor.
   useEffect(
-    () => () => setToast((toast) => (toast === replaceOfferRef.current ? undefined : toast)),
+    () => () => setToast((toast) => (toast === replaceToastRef.current ? undefined : toast)),
     [setToast],
   );
 

@@ -43,7 +43,7 @@ export function useQuoteEditor({ quoteId, capture }: StackParams["QuoteEditor"])
     return quote ? { ...EMPTY_VALUES, ...getQuoteFields(journal.records, quote) } : EMPTY_VALUES;
   }
 
-  function askAboutDuplicate(
+  function showDuplicateAlert(
     { createdAt }: Quote,
     note: string,
   ): Promise<"open" | "save" | undefined> {
@@ -64,7 +64,7 @@ export function useQuoteEditor({ quoteId, capture }: StackParams["QuoteEditor"])
     closeEditor: () => void,
   ): Promise<void> {
     const duplicate = quoteId ? undefined : librarySearch.findDuplicate(values.text);
-    const choice = duplicate ? await askAboutDuplicate(duplicate, values.note) : "save";
+    const choice = duplicate ? await showDuplicateAlert(duplicate, values.note) : "save";
 
     if (choice === "save") {
       const fields = {

@@ -7,7 +7,7 @@ import type { Draft } from "@/types/forms";
 const DRAFT_DEBOUNCE_MS = 300;
 const DRAFT_MAX_WAIT_MS = 1_500;
 
-/** Keeps `draft` in storage under `key`. Returns a function that removes it for good. */
+/** Keeps `draft` in storage under `key`. Returns a function that removes it permanently. */
 export function useStoredDraft<Values>(key: string, draft: Draft<Values> | undefined): () => void {
   const { appLifecycle } = useServices();
   const { drafts } = useSession();

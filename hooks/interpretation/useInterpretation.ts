@@ -21,7 +21,7 @@ export interface InterpretationModel {
   status: "idle" | "generating" | "generated" | "failed";
   generateOutput(): void;
   deleteOutput(): void;
-  offerThemeAsTag(theme: string): Promise<void>;
+  confirmThemeTag(theme: string): Promise<void>;
 }
 
 /** The generated text of one kind for one quote. */
@@ -55,7 +55,7 @@ export function useInterpretation(
     deleteOutput() {
       if (interpretation) void reportWrite(deleteInterpretation(journal, interpretation.id));
     },
-    async offerThemeAsTag(theme) {
+    async confirmThemeTag(theme) {
       // An imported theme can be longer than a tag.
       const error = getTagNameError(theme);
       if (error) return setToast({ message: error });

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { EXPORT_FAILURE_MESSAGE } from "@/constants/messages";
 import { useServices } from "@/hooks/useServices";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { createRawDataFile } from "@/services/storage/rawData";
@@ -35,7 +36,7 @@ export function useRecoveryScreen(onRetry: () => Promise<void>): RecoveryScreenM
       try {
         await runOnce(shareRawData);
       } catch {
-        setFailureMessage("Couldn’t export. Free some space and try again.");
+        setFailureMessage(EXPORT_FAILURE_MESSAGE);
       }
     },
   };

@@ -56,7 +56,7 @@ export function useQuoteSelection(visibleIds: string[]): QuoteSelection {
     if (await outcome) endSelection();
   }
 
-  const quotes = formatCount(selectedCount, "quote");
+  const countLabel = formatCount(selectedCount, "quote");
   return {
     checkedIds,
     selectedCount,
@@ -67,13 +67,13 @@ export function useQuoteSelection(visibleIds: string[]): QuoteSelection {
     toggleQuote,
     toggleAll: () => setCheckedIds(new Set(isAllSelected ? [] : visibleIds)),
     toggleFavorites() {
-      const message = `${quotes} ${isAllFavorite ? "removed from" : "added to"} favorites`;
+      const message = `${countLabel} ${isAllFavorite ? "removed from" : "added to"} favorites`;
       void finishAction(
         reportWrite(setFavorite(journal, selectedIds, !isAllFavorite), { message }),
       );
     },
     addTag(name) {
-      const message = `${quotes} tagged “${name}”`;
+      const message = `${countLabel} tagged “${name}”`;
       void finishAction(reportWrite(addTagToQuotes(journal, selectedIds, name), { message }));
     },
     deleteSelected: () => finishAction(confirmDeletion(selectedIds)),

@@ -29,14 +29,14 @@ export function useQuoteActions(): QuoteActions {
       },
       async confirmDeletion(quoteIds) {
         const isSingle = quoteIds.length === 1;
-        const quotes = formatCount(quoteIds.length, "quote");
+        const countLabel = formatCount(quoteIds.length, "quote");
         const reflectionCount = quoteIds.flatMap((id) => journal.records.getReflections(id)).length;
         const warning =
           reflectionCount > 0
             ? `This also deletes ${formatCount(reflectionCount, "reflection")}. `
             : "";
         const isConfirmed = await showAlert({
-          title: `Delete ${isSingle ? "this quote" : quotes}?`,
+          title: `Delete ${isSingle ? "this quote" : countLabel}?`,
           message: `${warning}Recently deleted keeps everything for ${TOMBSTONE_RETENTION_DAYS} days.`,
           cancelLabel: "Cancel",
           choices: [{ label: "Delete", value: true, isDestructive: true }],
@@ -44,7 +44,7 @@ export function useQuoteActions(): QuoteActions {
         if (!isConfirmed) return false;
         const deletion = deleteQuotes(journal, quoteIds);
         return reportWrite(deletion, {
-          message: `${isSingle ? "Quote" : quotes} deleted`,
+          message: `${isSingle ? "Quote" : countLabel} deleted`,
           action: {
             label: "Undo",
             onPress: async () => reportWrite(restoreTombstones(journal, await deletion)),

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { EXPORT_FAILURE_MESSAGE } from "@/constants/messages";
 import { useSetToast } from "@/hooks/ui/useToast";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
@@ -25,7 +26,7 @@ export function useExport(): ExportModel {
       setActiveFormat(format);
       await appLock
         .runWithoutLocking(() => exportJournal({ journal, settings, fileTransfer, getNow }, format))
-        .catch(() => setToast({ message: "Couldn’t export. Free some space and try again." }));
+        .catch(() => setToast({ message: EXPORT_FAILURE_MESSAGE }));
       setActiveFormat(undefined);
     },
   };

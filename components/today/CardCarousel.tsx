@@ -4,7 +4,7 @@ import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useJournal } from "@/hooks/useJournal";
 import { SLIDE_DURATION_MS, SlidingCard } from "./SlidingCard";
 
-interface CardDeckProps {
+interface CardCarouselProps {
   quoteId: string;
   previousId: string | undefined;
   onNext(): void;
@@ -12,7 +12,12 @@ interface CardDeckProps {
 }
 
 /** Shows the current card, and keeps the last one mounted while it slides away. */
-export function CardDeck({ quoteId, previousId, onNext, onPrevious }: CardDeckProps): ReactNode {
+export function CardCarousel({
+  quoteId,
+  previousId,
+  onNext,
+  onPrevious,
+}: CardCarouselProps): ReactNode {
   const [ids, setIds] = useState<{ currentId: string; outgoingId?: string }>({
     currentId: quoteId,
   });
@@ -31,7 +36,7 @@ export function CardDeck({ quoteId, previousId, onNext, onPrevious }: CardDeckPr
   const handlers = { onSwipeLeft: onNext, onSwipeRight: onPrevious };
   const exitSide = outgoingId === previousId ? "left" : "right";
   return (
-    <View style={styles.deck}>
+    <View style={styles.carousel}>
       {(outgoingId ? [currentId, outgoingId] : [currentId]).map((id) => (
         <SlidingCard
           key={id}
@@ -45,5 +50,5 @@ export function CardDeck({ quoteId, previousId, onNext, onPrevious }: CardDeckPr
 }
 
 const styles = StyleSheet.create({
-  deck: { flex: 1, overflow: "hidden" },
+  carousel: { flex: 1, overflow: "hidden" },
 });

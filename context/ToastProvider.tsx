@@ -1,23 +1,10 @@
-import {
-  createContext,
-  type Dispatch,
-  type PropsWithChildren,
-  type ReactNode,
-  type SetStateAction,
-  useEffect,
-  useState,
-} from "react";
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 import { AccessibilityInfo, Keyboard } from "react-native";
 import type { Toast } from "@/types/controls";
+import { SetToastContext, ToastContext } from "./ToastContext";
 
 const TOAST_DURATION_MS = 3_000;
 const ACTION_TOAST_DURATION_MS = 7_000;
-
-export type SetToast = Dispatch<SetStateAction<Toast | undefined>>;
-
-export const ToastContext = createContext<Toast | undefined>(undefined);
-// Separate from the toast itself, so that showing one does not render its callers again.
-export const SetToastContext = createContext<SetToast>(() => undefined);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast>();
