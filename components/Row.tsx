@@ -9,6 +9,7 @@ export interface RowProps {
   icon: IconName;
   iconColor?: ColorToken;
   title: string;
+  titleColor?: ColorToken;
   description?: string;
 }
 
@@ -17,6 +18,7 @@ export function Row({
   icon,
   iconColor = "primary",
   title,
+  titleColor,
   description,
   children,
 }: PropsWithChildren<RowProps>): ReactNode {
@@ -24,7 +26,7 @@ export function Row({
     <View style={styles.row}>
       <Icon name={icon} color={iconColor} />
       <View style={styles.texts}>
-        <AppText>{title}</AppText>
+        <AppText color={titleColor}>{title}</AppText>
         {description && (
           <AppText variant="caption" color="textSecondary">
             {description}

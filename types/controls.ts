@@ -13,6 +13,11 @@ export interface MenuAction extends LabeledAction {
   isDestructive?: boolean;
 }
 
+export interface Menu {
+  title: string;
+  actions: MenuAction[];
+}
+
 export interface Toast {
   message: string;
   action?: LabeledAction;

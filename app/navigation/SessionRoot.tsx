@@ -1,6 +1,6 @@
-import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
+import { MenuSheetProvider } from "@/components/MenuSheetProvider";
 import { SessionContext } from "@/context/SessionContext";
 import { ToastProvider } from "@/context/ToastProvider";
 import { useTheme } from "@/hooks/ui/useTheme";
@@ -23,7 +23,7 @@ export function SessionRoot({
   return (
     <SessionContext value={session}>
       <ToastProvider>
-        <ActionSheetProvider>
+        <MenuSheetProvider>
           <NavigationContainer
             theme={{ ...DefaultTheme, dark: isDark, colors }}
             initialState={{ routes }}
@@ -31,7 +31,7 @@ export function SessionRoot({
             <RootStack />
             {children}
           </NavigationContainer>
-        </ActionSheetProvider>
+        </MenuSheetProvider>
       </ToastProvider>
     </SessionContext>
   );
