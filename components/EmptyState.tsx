@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
+import { useIsPhoneLandscape } from "@/hooks/ui/useIsPhoneLandscape";
 import type { IconName, LabeledAction } from "@/types/controls";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -20,7 +21,7 @@ interface EmptyStateProps extends PropsWithChildren {
   isAnnounced?: boolean;
 }
 
-/** The empty or error state of a screen. Above a keyboard, it omits its illustration. */
+/** The empty or error state of a screen. */
 export function EmptyState({
   icon,
   title,
@@ -33,13 +34,15 @@ export function EmptyState({
   useAnnouncement(isAnnounced ? title : undefined);
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const paddingBottom = Math.max(useBottomInset(), keyboardHeight) + PADDING;
+  // With little height, the illustration would push the action out of view.
+  const hasIllustration = !useIsPhoneLandscape() && keyboardHeight === 0;
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      {keyboardHeight === 0 && <CardIllustration icon={icon} />}
+      {hasIllustration && <CardIllustration icon={icon} />}
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
       </AppText>
