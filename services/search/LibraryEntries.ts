@@ -17,7 +17,7 @@ export interface LibraryEntry {
 }
 
 /** No normalized query contains it, so a match never spans two fields. */
-export const FIELD_SEPARATOR = "\n";
+const FIELD_SEPARATOR = "\n";
 // Sorts after every name.
 const NO_AUTHOR_KEY = "\uffff";
 

@@ -2,17 +2,21 @@ import type { Journal, RecordChange } from "@/services/journal/journal";
 import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { isPlaceholderQuote } from "@/services/journal/placeholderQuote";
 import { splitIntoBatches } from "@/services/splitIntoBatches";
+import { getContentKey } from "@/services/text/contentKey";
 import { normalizeText } from "@/services/text/normalizeText";
 import { yieldToEventLoop } from "@/services/yieldToEventLoop";
 import type { LibraryFilters, LibraryQuery, SortOrder } from "@/types/library";
 import type { Quote } from "@/types/records";
 import { findCloseMatchIndexes } from "./closeMatches";
-import { FIELD_SEPARATOR, LibraryEntries, type LibraryEntry } from "./LibraryEntries";
+import { LibraryEntries, type LibraryEntry } from "./LibraryEntries";
 import { createFilterPredicate, hasFilters, type QuotePredicate } from "./libraryFilters";
 
 // Above this many changes in one write, sorting again is cheaper than moving each entry.
 const MAX_INCREMENTAL_CHANGES = 2_000;
 const PREPARE_BATCH_SIZE = 500;
+// The first words of a normalized text, and the most quotation marks and spaces before them.
+const OPENING_PATTERN = /[^'". ][^'".]*/;
+const MAX_OPENING_OFFSET = 3;
 
 /** The entries that pass the filters, in order. */
 interface FilteredEntries {
@@ -70,16 +74,18 @@ export class LibrarySearch {
     return indexes.map((index) => entries[index].quoteId);
   }
 
-  /** Returns a live quote whose text equals `text` after normalization. */
+  /** Returns a live quote whose text equals `text` but for case, accents, spacing and marks. */
   findDuplicate(text: string): Quote | undefined {
     const library = this.getLibraryEntries();
-    const prefix = normalizeText(text) + FIELD_SEPARATOR;
-    return library
-      .getSortedEntries("newest")
-      .find(
-        (entry) =>
-          library.getSearchText(entry).startsWith(prefix) && !isPlaceholderQuote(entry.quote),
-      )?.quote;
+    const normalizedText = normalizeText(text);
+    const contentKey = getContentKey(normalizedText);
+    // Few quotes start with the same words, so only those are compared in full.
+    const opening = OPENING_PATTERN.exec(normalizedText)?.[0].trimEnd() ?? "";
+    const isDuplicate = (entry: LibraryEntry): boolean =>
+      library.getSearchText(entry).lastIndexOf(opening, MAX_OPENING_OFFSET) !== -1 &&
+      getContentKey(normalizeText(entry.quote.text)) === contentKey &&
+      !isPlaceholderQuote(entry.quote);
+    return library.getSortedEntries("newest").find(isDuplicate)?.quote;
   }
 
   private getLibraryEntries(): LibraryEntries {

@@ -16,7 +16,7 @@ const fuzzyMatcher = new uFuzzy({
   // tolerance, because they would match nearly every text.
   intraRules: ({ length }) => ({
     intraSlice: [length >= 5 ? 0 : 1, Infinity],
-    intraIns: length >= 3 ? 1 : 0,
+    intraIns: length >= 2 ? 1 : 0,
     intraTrn: length >= 3 ? 1 : 0,
     intraSub: length >= 4 ? 1 : 0,
     intraDel: length >= 4 ? 1 : 0,

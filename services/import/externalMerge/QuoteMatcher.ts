@@ -1,7 +1,7 @@
 import { isDeletionMarker } from "@/services/journal/deletionMarker";
+import { getContentKey } from "@/services/text/contentKey";
 import type { Quote } from "@/types/records";
 import type { ExternalFormat, ExternalQuote } from "../external/externalFile";
-import { getContentKey } from "./contentId";
 
 // A shorter text can be a different quote when its author or source differs.
 const MIN_DISTINCTIVE_LENGTH = 40;

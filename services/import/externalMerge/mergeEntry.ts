@@ -1,8 +1,9 @@
 import { getLastEditId } from "@/services/journal/conflictReflection";
 import { applyChanges } from "@/services/journal/recordVersions";
+import { getContentKey } from "@/services/text/contentKey";
 import type { Quote } from "@/types/records";
 import type { ExternalQuote } from "../external/externalFile";
-import { deriveContentId, getContentKey } from "./contentId";
+import { deriveContentId } from "./contentId";
 
 // As `now`, the epoch advances `updatedAt` by 1 ms only, so the user's changes win on any device.
 const EPOCH = new Date(0);
@@ -18,7 +19,7 @@ interface ResolvedEntry extends ExternalQuote {
  * itself if nothing has. Whatever the user changed in Keepline stays.
  */
 export function mergeEntry(stored: Quote, entry: ResolvedEntry): Quote {
-  const changes = { ...getResizeChanges(stored, entry), ...getLabelChanges(stored, entry) };
+  const changes = { ...getResizeChanges(stored, entry), ...getAdditions(stored, entry) };
   return Object.keys(changes).length > 0 ? applyChanges(stored, changes, EPOCH) : stored;
 }
 
@@ -43,11 +44,15 @@ function getResizeChanges(stored: Quote, entry: ResolvedEntry): Partial<Quote> {
   return { text, sourceLocation, createdAt, editIds };
 }
 
-/** Returns a star and tags that were added in the other app. */
-function getLabelChanges(stored: Quote, { isFavorite, tagIds }: ResolvedEntry): Partial<Quote> {
+/** Returns the attribution, star and tags that the file has and `stored` lacks. */
+function getAdditions(stored: Quote, entry: ResolvedEntry): Partial<Quote> {
+  const { isFavorite, tagIds } = entry;
   const changes: Partial<Quote> = {};
   if (stored.updatedAt >= MIN_USER_UPDATED_AT) return changes;
 
+  for (const field of ["author", "source", "sourceLocation"] as const) {
+    if (entry[field] && !stored[field]) changes[field] = entry[field];
+  }
   if (isFavorite && !stored.isFavorite) changes.isFavorite = true;
   // A tag that the user deleted is still in `stored.tagIds`, and so prevents its own return.
   const isSuperset = stored.tagIds.every((id) => tagIds.includes(id));

@@ -20,3 +20,7 @@ it("keeps an over-long name and the names after it in the input", () => {
     pendingTagName,
   });
 });
+
+it("leaves out a leading hash sign", () => {
+  expect(parseTagInput([], "#life, #lo")).toEqual({ tagNames: ["life"], pendingTagName: "lo" });
+});

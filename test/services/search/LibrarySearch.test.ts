@@ -66,6 +66,11 @@ describe("findDuplicate", () => {
     expect(search.findDuplicate("i'm no\nBIRD.")).toEqual(quote);
   });
 
+  it.each(["I’m no bird", "“I’m no bird.”", "« I’m no bird. »"])("matches %j", async (text) => {
+    const { search } = await createFixture();
+    expect(search.findDuplicate(text)).toEqual(quote);
+  });
+
   it.each(["I’m no", "no bird.", "Brontë"])("does not match the part %j", async (text) => {
     const { search } = await createFixture();
     expect(search.findDuplicate(text)).toBeUndefined();

@@ -1,3 +1,4 @@
+import { findCloseMatchIndexes } from "@/services/search/closeMatches";
 import { NO_FILTERS } from "@/services/search/libraryFilters";
 import { LibrarySearch } from "@/services/search/LibrarySearch";
 import { createQuote } from "@/test/factories";
@@ -62,4 +63,9 @@ it("returns at most 30 quotes", async () => {
 
 it("stops when the signal is aborted", async () => {
   expect(await countCloseMatches([TEXT], "graet", { signal: AbortSignal.abort() })).toBe(0);
+});
+
+it("tolerates a missing apostrophe in a short word", async () => {
+  const { signal } = new AbortController();
+  expect(await findCloseMatchIndexes(["i'm not afraid"], "im not afraid", signal)).toEqual([0]);
 });
