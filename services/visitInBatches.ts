@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from "@/services/yieldToEventLoop";
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1_000;
 
 /** Calls `visitItem` for each item, and yields to the event loop between batches. */
 export async function visitInBatches<Item>(

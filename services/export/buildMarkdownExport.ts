@@ -1,14 +1,13 @@
-import { format } from "date-fns/format";
 import { parseEntryDate } from "@/services/journal/timestamps";
 import { compareStrings } from "@/services/text/compareStrings";
 import { formatCount } from "@/services/text/formatCount";
+import { formatFullDate } from "@/services/text/formatDate";
+import { formatSource } from "@/services/text/formatQuote";
 import { normalizeText } from "@/services/text/normalizeText";
 import { visitInBatches } from "@/services/visitInBatches";
 import type { Reflection } from "@/types/records";
 import { escapeMarkdownInline, escapeMarkdownLines } from "./escapeMarkdown";
 import type { ExportEntry, ExportSnapshot } from "./exportSnapshot";
-
-const DATE_FORMAT = "d MMMM yyyy";
 
 /** Returns one section per source, sorted by name, and a last one for quotes without a source. */
 export async function buildMarkdownExport(
@@ -28,7 +27,7 @@ export async function buildMarkdownExport(
   const sections = [...blocksBySource]
     .sort(([left], [right]) => Number(!left) - Number(!right) || compareStrings(left, right))
     .flatMap(([, blocks]) => blocks);
-  const subtitle = `${formatCount(entries.length, "quote")}, exported ${format(exportedAt, DATE_FORMAT)}`;
+  const subtitle = `${formatCount(entries.length, "quote")}, exported ${formatFullDate(exportedAt)}`;
   return `${["# Keepline", subtitle].concat(sections).join("\n\n")}\n`;
 }
 
@@ -40,7 +39,7 @@ function formatEntry({ quote, tagNames, reflections, interpretations }: ExportEn
   const author = quote.author?.trim();
   const details = [
     author && `— ${author}`,
-    quote.sourceLocation,
+    formatSource({ sourceLocation: quote.sourceLocation }),
     quote.isFavorite && "★ Favorite",
     tagNames.length > 0 && `Tags: ${tagNames.join(", ")}`,
   ];
@@ -56,7 +55,7 @@ function formatEntry({ quote, tagNames, reflections, interpretations }: ExportEn
 
 function formatReflection({ body, entryDate, origin }: Reflection): string {
   const label = origin === "syncConflict" ? "Edited on another device" : "Reflection";
-  return formatLabelledText(`${label}, ${format(parseEntryDate(entryDate), DATE_FORMAT)}`, body);
+  return formatLabelledText(`${label}, ${formatFullDate(parseEntryDate(entryDate))}`, body);
 }
 
 function formatLabelledText(label: string, text: string): string {

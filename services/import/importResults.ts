@@ -13,6 +13,7 @@ export interface ImportPreview {
   sampleQuotes: Pick<Quote, "text" | "author" | "source">[];
   skipped: EntryReport[];
   invalid: EntryReport[];
+  omissions: EntryReport[];
   /** The input of `runImport`. */
   parsedFile: BackupFile | ExternalFile;
 }
@@ -25,6 +26,7 @@ export interface ImportSummary {
   /** Has few distinct reasons, so the entries can be grouped by `reason`. */
   skipped: EntryReport[];
   invalid: EntryReport[];
+  omissions: EntryReport[];
   addedReflectionCount: number;
   addedTagCount: number;
 }
@@ -46,6 +48,7 @@ export function createInitialSummary(
     updatedCount: 0,
     skipped: file.skipped.slice(),
     invalid: file.invalid.slice(),
+    omissions: file.omissions ?? [],
     addedReflectionCount: 0,
     addedTagCount: 0,
   };

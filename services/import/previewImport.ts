@@ -44,6 +44,7 @@ export async function previewImport(
     sampleQuotes: parsedFile.quotes.slice(0, SAMPLE_QUOTE_COUNT),
     skipped: parsedFile.skipped,
     invalid: parsedFile.invalid,
+    omissions: parsedFile.omissions ?? [],
     parsedFile,
   };
 }
@@ -71,8 +72,8 @@ function countReflections(file: ParsedFile): number {
 }
 
 function countTags(file: ParsedFile): number {
-  const names = isBackupFile(file)
-    ? file.tags.map(({ name }) => name)
-    : file.quotes.flatMap(({ tagNames }) => tagNames);
-  return new Set(Array.from(new Set(names), getTagKey)).size;
+  const names = new Set<string>();
+  if (isBackupFile(file)) for (const { name } of file.tags) names.add(name);
+  else for (const { tagNames } of file.quotes) tagNames.forEach((name) => names.add(name));
+  return new Set(Array.from(names, getTagKey)).size;
 }

@@ -28,6 +28,8 @@ export interface BackupFile {
   parentQuoteIds: string[];
   skipped: EntryReport[];
   invalid: EntryReport[];
+  /** A record is imported whole or not at all. */
+  omissions?: never;
 }
 
 export interface UncheckedRecord {

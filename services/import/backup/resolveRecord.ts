@@ -8,6 +8,9 @@ import type { AIInterpretation, JournalRecord } from "@/types/records";
 
 type VersionedRecord = JournalRecord<"quote" | "tag" | "reflection">;
 
+// prettier-ignore
+const USER_FIELDS = ["text", "body", "name", "author", "source", "sourceLocation", "isFavorite", "entryDate"];
+
 /** What an import does with one record. Only an added or updated `record` is stored. */
 export interface Resolution extends MergeResult {
   outcome: "added" | "updated" | "present" | "notNewer";
@@ -27,8 +30,9 @@ export function resolveRecord(writer: JournalWriter, fileRecord: VersionedRecord
   const comparable = isInFuture ? setFields(record, { updatedAt: stored.data.updatedAt }) : record;
   if (isSameVersion(comparable, stored)) return { outcome: "present", record };
   if (record.data.updatedAt <= stored.data.updatedAt) {
-    const isSameText = getRecordText(record.data) === getRecordText(stored.data);
-    return { outcome: isSameText ? "present" : "notNewer", record };
+    const isSameContent =
+      JSON.stringify(record.data, USER_FIELDS) === JSON.stringify(stored.data, USER_FIELDS);
+    return { outcome: isSameContent ? "present" : "notNewer", record };
   }
   return { outcome: "updated", ...mergeRecords(stored, markFileEdit(writer, record, stored)) };
 }

@@ -6,6 +6,7 @@ import {
   MAX_SOURCE_LOCATION_LENGTH,
   MAX_TAG_LENGTH,
 } from "@/constants/limits";
+import { SKIP_REASONS } from "@/services/import/entryReports";
 import type {
   DateOrder,
   EntryReport,
@@ -59,7 +60,7 @@ export class QuoteCollector {
 
   constructor(format: ExternalFormat, dateOrder?: DateOrder) {
     this.dateOrder = dateOrder;
-    this.file = { format, quotes: this.quoteSet.quotes, skipped: [], invalid: [] };
+    this.file = { format, quotes: this.quoteSet.quotes, skipped: [], invalid: [], omissions: [] };
   }
 
   addEntry(entry: Entry): void {
@@ -70,7 +71,7 @@ export class QuoteCollector {
     const isNew = this.quoteSet.addQuote(this.createQuote(entry));
     if (!isNew) {
       const { number, source } = entry;
-      this.reportSkipped({ number, source }, "Repeats an earlier quote in the file.");
+      this.reportSkipped({ number, source }, SKIP_REASONS.repeated);
     }
   }
 
@@ -83,8 +84,8 @@ export class QuoteCollector {
   }
 
   /** Reports a fault in one field of an entry that is imported all the same. */
-  reportInvalidField({ number, source }: ReportedEntry, reason: string): void {
-    this.reportInvalid({ number, source }, reason);
+  reportOmission({ number, source }: ReportedEntry, reason: string): void {
+    this.file.omissions.push(this.createReport({ number, source }, reason));
   }
 
   private createQuote(entry: Entry): ExternalQuote {
@@ -104,10 +105,7 @@ export class QuoteCollector {
   private readDate(entry: Entry): string | undefined {
     const date = parseDate(entry.dateText, this.dateOrder);
     if (!date) {
-      this.reportInvalidField(
-        entry,
-        `Imported without its date: “${entry.dateText}” is unreadable.`,
-      );
+      this.reportOmission(entry, `Imported without its date: “${entry.dateText}” is unreadable.`);
     }
     return date;
   }
@@ -117,7 +115,7 @@ export class QuoteCollector {
     const line = collapseWhitespace(value);
     const maxLength = FIELD_LIMITS[fieldName];
     if (isWithinLength(line, maxLength)) return line;
-    this.reportInvalidField(
+    this.reportOmission(
       entry,
       `Imported with its ${fieldName} shortened to ${maxLength} characters, from “${line}”.`,
     );

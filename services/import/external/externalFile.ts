@@ -36,8 +36,10 @@ export interface ExternalFile {
   quotes: ExternalQuote[];
   /** Entries that are not quotes or add nothing: bookmarks, headings, repeats. */
   skipped: EntryReport[];
-  /** Entries that cannot be imported, and unusable fields of entries that are imported. */
+  /** Entries that cannot be imported. */
   invalid: EntryReport[];
+  /** What imported quotes arrive without: unknown columns, unreadable dates, shortened fields. */
+  omissions: EntryReport[];
 }
 
 /** Work that pauses between batches, and yields its progress from 0 to 1 at each pause. */

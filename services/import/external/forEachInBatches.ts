@@ -1,6 +1,7 @@
 import type { ParseTask } from "@/services/import/external/externalFile";
 
-const BATCH_SIZE = 500;
+// About one frame of work without a JIT.
+const BATCH_SIZE = 1_000;
 
 /** Calls `visitItem` for each item, while progress moves from `startProgress` to `endProgress`. */
 export function* forEachInBatches<Item>(

@@ -3,6 +3,9 @@ import { getWordPattern } from "@/services/import/external/locales";
 import { type CalendarDay, findCalendarDay } from "@/services/import/external/calendarDay";
 
 const NUMBER_PATTERN = /^\d+(?:\.\d+)?$/;
+// The form that `Date` must parse. Days above 28 are left out: engines accept "30 February".
+const ISO_TIMESTAMP_PATTERN =
+  /^\d{4}-\d\d-(?:[01]\d|2[0-8])[T ]\d\d:\d\d:\d\d(?:\.\d{3})?(?:Z|[+-]\d\d:\d\d)$/;
 const TIME_PATTERN = /(\d{1,2})(?::|\.|h ?)(\d\d)(?:[:.](\d\d)(?:[.,](\d{1,3})\d*)?)?(.*)/i;
 const OFFSET_PATTERN = /([+-])(\d{1,2}):?(\d\d)?/;
 const UTC_PATTERN = /^z|utc|gmt|greenwich/i;
@@ -72,6 +75,9 @@ function parseNumericDate(value: number): Date | undefined {
  * is local. `new Date(text)` is avoided, because engines differ on every form but ISO.
  */
 export function parseDate(text: string, dateOrder?: DateOrder): string | undefined {
+  // `toJSON` returns null for an invalid date, where `toISOString` throws.
+  if (ISO_TIMESTAMP_PATTERN.test(text))
+    return new Date(text.replace(" ", "T")).toJSON() ?? undefined;
   if (NUMBER_PATTERN.test(text)) return parseNumericDate(Number(text))?.toISOString();
   const day = findCalendarDay(text, dateOrder);
   const time = day && parseTime(text.slice(day.endIndex));

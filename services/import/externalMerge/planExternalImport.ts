@@ -23,7 +23,8 @@ export async function planExternalImport(
   const summary = createInitialSummary("quote", file);
   const entries = new Map<string, ExternalQuote>();
   const matcher = new QuoteMatcher(file.format, entries);
-  const tagResolver = new TagResolver(records, now.toISOString());
+  const nowTimestamp = now.toISOString();
+  const tagResolver = new TagResolver(records, nowTimestamp);
   const changedQuotes = new Map<string, Quote>();
   const newReflections: Reflection[] = [];
 
@@ -64,7 +65,7 @@ export async function planExternalImport(
     ([contentId, entry], index) => {
       const match = matcher.matchEntry(contentId, entry);
       if (match) return planStoredQuote(changedQuotes.get(match.id) ?? match, contentId, entry);
-      const createdAt = getCreatedAt(entry, index, startTime);
+      const createdAt = getCreatedAt(entry, index, startTime, nowTimestamp);
       const tagIds = tagResolver.resolveIds(entry.tagNames);
       planNewQuote(createQuote(contentId, entry, tagIds, createdAt), entry);
     },

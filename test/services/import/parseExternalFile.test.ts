@@ -15,6 +15,7 @@ describe("parseExternalFile", () => {
     ["JSON with a comment", '// mine\n[{"quote": "One"}]', /JSON file is broken/],
     ["JSON without quotes", '{"name": "Ann"}', /has no quotes/],
     ["an unclosed quotation mark", 'quote,author\nOne,Ann\n"Two,Bo\nThree,Cy', /^Row 3 has a quot/],
+    ["a workbook", "PK\u0003\u0004\0\uFFFD", /workbook/],
     ["a field that a later row closes", 'quote,author\n"One,Ann\n"Two",Bo', /^Row 2 has a quot/],
   ])("rejects %s with its cause", (_, fileText, expectedMessage) => {
     expect(() => parseExternalFile(fileText)).toThrow(ImportFileError);

@@ -63,7 +63,7 @@ function collectClipping(clipping: Clipping, collector: QuoteCollector): void {
   } else if (clipping.kind === "highlight") {
     collector.addEntry(clipping);
     if (clipping.isPastClippingLimit) {
-      collector.reportInvalidField(
+      collector.reportOmission(
         clipping,
         "Imported as far as Kindle saved it, up to the book’s clipping limit.",
       );

@@ -14,6 +14,7 @@ const TRUE_VALUES = new Set([
 const PLAIN_NUMBER_PATTERN = /^(?:\d+(?:[-–]\d+)?|[ivxlc]+)$/;
 // As spreadsheets and data tools write whole numbers: "1,340", "1 340", "12.0".
 const FORMATTED_NUMBER_PATTERN = /^(\d+(?:[,. ]\d{3})*)(?:[.,]00?)?$/;
+const HASHTAG_START_PATTERN = /(?:^|[\s,;])#+/g;
 const MISSING_VALUE_PATTERN = /^(?:#?n\/a|nan|null|-|#\S+[!?])$/i;
 
 export function isTrueValue(value: string): boolean {
@@ -26,6 +27,7 @@ export function parseAuthor(value: string): string {
 
 export function parseTagNames(value: string): string[] {
   if (value === "") return [];
+  if (value.startsWith("#")) return parseTagNames(value.replace(HASHTAG_START_PATTERN, ","));
   if (!value.includes(",") && !value.includes(";")) return [value];
   return value
     .replaceAll(";", ",")

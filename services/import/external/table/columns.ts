@@ -3,17 +3,19 @@
 const COLUMN_NAMES = {
   text: ["quote", "quotetext", "quotation", "highlight", "highlighttext", "text", "content",
     "passage", "excerpt", "body", "quotes", "highlights"],
-  author: ["author", "quoteauthor", "bookauthor", "authorname", "authors", "speaker", "by"],
-  source: ["booktitle", "book", "source", "sourcetitle", "title", "work"],
-  page: ["page", "pagenumber", "pages"],
+  author: ["author", "quoteauthor", "bookauthor", "authorname", "authors", "speaker", "by",
+    "writer", "saidby", "who", "whosaidit"],
+  source: ["booktitle", "book", "source", "sourcetitle", "title", "work", "bookname", "books"],
+  page: ["page", "pagenumber", "pages", "pageno", "pg"],
   location: ["location", "sourcelocation", "position", "chapter"],
   locationType: ["locationtype"],
   date: ["highlightedat", "createdat", "dateadded", "datecreated", "created", "addedon", "added",
-    "date", "datetime", "timestamp", "time"],
-  favorite: ["favorite", "favourite", "isfavorite", "starred", "star"],
+    "datesaved", "savedat", "savedon", "date", "datetime", "timestamp", "time"],
+  favorite: ["favorite", "favourite", "isfavorite", "starred", "star", "fav"],
   tags: ["tags", "tag", "categories", "category", "genre", "topics", "topic", "keywords"],
   documentTags: ["documenttags"],
-  note: ["note", "notes", "reflection", "reflections", "comment", "comments", "thoughts"],
+  note: ["note", "notes", "reflection", "reflections", "comment", "comments", "thought",
+    "thoughts", "annotation"],
 };
 const KNOWN_NAMES = new Set(Object.values(COLUMN_NAMES).flat());
 
@@ -24,16 +26,21 @@ type FieldReader = (cells: string[]) => string;
 
 export type FieldReaders = Record<Field, FieldReader>;
 
-/** Makes "Book Title", "book_title" and "bookTitle" equal. */
+/** Makes "Book Title", "book_title" and "bookTitle" equal, and "My notes" equal to "Notes". */
 export function normalizeColumnName(name: string): string {
   return name
     .normalize("NFKC")
     .toLowerCase()
-    .replace(/[\s_.:()"-]/g, "");
+    .replace(/[\s_.:()"#?-]/g, "")
+    .replace(/^(?:my|personal)/, "");
 }
 
 export function isKnownColumn(name: string): boolean {
   return KNOWN_NAMES.has(normalizeColumnName(name));
+}
+
+export function isUnknownColumn(name: string): boolean {
+  return normalizeColumnName(name) !== "" && !isKnownColumn(name);
 }
 
 export function isColumnOf(field: Field, name: string): boolean {

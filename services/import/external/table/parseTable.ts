@@ -17,6 +17,8 @@ import type { Table } from "@/services/import/external/table/table";
 const TOTALS_PATTERN = /^(?:grand )?totals?:?$/i;
 const EXTRA_CELLS_REASON =
   "Has more cells than there are columns. Put quotation marks around text that contains the separator.";
+const UNKNOWN_COLUMN_REASON =
+  "Not read. To import it, name it Author, Source, Page, Tags, Note, Favorite or Date.";
 
 function isBlank(cells: string[]): boolean {
   return cells.every((cell) => cell.trim() === "");
@@ -56,6 +58,12 @@ export function* parseTable(table: Table, options: ParseOptions): ParseTask {
   const read = createFieldReaders(columnNames);
   const dateOrder = resolveDateOrder(rows.map(read.date).filter(Boolean), options.dateOrder);
   const collector = new QuoteCollector(format, dateOrder);
+  for (const name of table.unknownColumnNames ?? []) {
+    collector.file.omissions.push({
+      label: `Column “${name.trim()}”`,
+      reason: UNKNOWN_COLUMN_REASON,
+    });
+  }
   const headings = new HeadingQueue(collector);
   // A blank row is layout in a spreadsheet, but in JSON it stands for an unrecognized item.
   const isJson = format === "jsonList" || format === "koreader";

@@ -4,6 +4,7 @@ import type { ExternalFormat } from "@/services/import/external/externalFile";
 import {
   isColumnOf,
   isKnownColumn,
+  isUnknownColumn,
   normalizeColumnName,
 } from "@/services/import/external/table/columns";
 import type { Table } from "@/services/import/external/table/table";
@@ -104,9 +105,12 @@ export function readDelimitedTable(text: string): Table {
     tableText = removeSpacesBeforeQuotedFields(tableText, header.delimiter);
   }
   const rows = parseRows(tableText, header);
+  const [columnNames] = rows;
+  const format = detectFormat(columnNames);
   return {
-    format: detectFormat(rows[0]),
-    columnNames: rows[0],
+    format,
+    columnNames,
+    unknownColumnNames: format === "table" ? columnNames.filter(isUnknownColumn) : undefined,
     rows: rows.slice(1),
     firstRowNumber: header.lineIndex + 2,
   };

@@ -1,4 +1,8 @@
-import { isColumnOf, isKnownColumn } from "@/services/import/external/table/columns";
+import {
+  isColumnOf,
+  isKnownColumn,
+  isUnknownColumn,
+} from "@/services/import/external/table/columns";
 import {
   convertToCell,
   isJsonObject,
@@ -67,12 +71,14 @@ function readListTable(documents: unknown[]): Table {
       "This JSON file has no quotes. It needs a list of entries that each have a “quote” or “text” field.",
     );
   }
-  const columnNames = [...new Set(items.flatMap(Object.keys))].filter(isKnownColumn);
+  const keys = [...new Set(items.flatMap(Object.keys))];
+  const columnNames = keys.filter(isKnownColumn);
+  const unknownColumnNames = keys.filter(isUnknownColumn);
   const separators = columnNames.map((name) => (isColumnOf("note", name) ? "\n\n" : ", "));
   const rows = items.map((item) =>
     columnNames.map((name, index) => convertToCell(item[name], separators[index])),
   );
-  return { format: "jsonList", columnNames, rows, firstRowNumber: 1 };
+  return { format: "jsonList", columnNames, unknownColumnNames, rows, firstRowNumber: 1 };
 }
 
 export function readJsonTable(text: string): Table {

@@ -4,6 +4,8 @@ import type { ExternalFormat } from "@/services/import/external/externalFile";
 export interface Table {
   format: ExternalFormat;
   columnNames: string[];
+  /** The user's own columns that match no field. An app's export has none. */
+  unknownColumnNames?: string[];
   rows: string[][];
   /** The number by which the user knows `rows[0]`. */
   firstRowNumber: number;

@@ -75,7 +75,8 @@ describe("date columns", () => {
   it("imports a quote with an unreadable date, and reports the date", () => {
     expect(parseDateColumn(["soon"])).toMatchObject({
       quotes: [{ createdAt: undefined }],
-      invalid: [{ label: "Row 2", reason: "Imported without its date: “soon” is unreadable." }],
+      invalid: [],
+      omissions: [{ label: "Row 2", reason: "Imported without its date: “soon” is unreadable." }],
     });
   });
 });

@@ -116,7 +116,7 @@ describe("Kindle records", () => {
   it("keeps and reports text that the clipping limit truncated", () => {
     expect(parseRecords(createHighlight("1-2", `One tw ${PLACEHOLDER}`))).toMatchObject({
       quotes: [{ text: "One tw" }],
-      invalid: [{ reason: expect.stringMatching(/clipping limit/) }],
+      omissions: [{ reason: expect.stringMatching(/clipping limit/) }],
     });
   });
 

@@ -24,6 +24,7 @@ describe("delimited tables", () => {
       ],
       skipped: [],
       invalid: [],
+      omissions: [],
     });
   });
 
@@ -110,5 +111,34 @@ describe("Goodreads CSV", () => {
       format: "goodreads",
       quotes: [{ text }],
     });
+  });
+});
+
+describe("a user's own columns", () => {
+  it("are recognized under everyday names", () => {
+    const fileText = "Quote,Who said it?,Books,My notes,Page #,Fav\nOne.,Ann,Emma,Mine,12,x";
+    expect(parseExternalFile(fileText).quotes).toMatchObject([
+      {
+        author: "Ann",
+        source: "Emma",
+        reflectionBodies: ["Mine"],
+        sourceLocation: "p. 12",
+        isFavorite: true,
+      },
+    ]);
+  });
+
+  it.each(["Quote,Mood,\nOne.,calm,", '[{"quote": "One.", "Mood": "calm"}]'])(
+    "are reported when unknown, in %j",
+    (fileText) => {
+      expect(parseExternalFile(fileText).omissions).toMatchObject([{ label: "Column “Mood”" }]);
+    },
+  );
+
+  it("can hold tags as hashtags", () => {
+    expect(parseExternalFile("Quote,Tags\nOne.,#life #C#").quotes[0].tagNames).toEqual([
+      "life",
+      "C#",
+    ]);
   });
 });

@@ -1,0 +1,21 @@
+import { SKIP_REASONS } from "@/services/import/entryReports";
+import { createQuote } from "@/test/factories";
+import { createTestJournal } from "@/test/testJournal";
+import { createExportText, importText } from "./importHelpers";
+
+it("fills the author that an earlier import of a spreadsheet lacked", async () => {
+  const { journal, records } = await createTestJournal();
+  await importText(journal, "Quote,Sage\nSlow is smooth.,Anon");
+  await importText(journal, "Quote,Author\nSlow is smooth.,Anon");
+  expect(records.listLiveQuotes()).toMatchObject([{ author: "Anon" }]);
+});
+
+it("reports an author that was edited in an export without a later updatedAt", async () => {
+  const quote = createQuote();
+  const { journal } = await createTestJournal({ quotes: [quote] });
+  const { skipped } = await importText(
+    journal,
+    createExportText({ quotes: [{ ...quote, author: "Anon" }] }),
+  );
+  expect(skipped).toMatchObject([{ reason: SKIP_REASONS.notNewer }]);
+});
