@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && selectedStyle]}>
+            <View collapsable={false} style={[styles.thumb, isSelected && selectedStyle]}>
               <AppText
                 variant="control"
                 color={isSelected ? "text" : "textSecondary"}

@@ -39,6 +39,7 @@ export function ToastView({ bottomInset }: { bottomInset: number }): ReactNode {
             labelColor="highlight"
             label={action.label}
             onPress={runAction}
+            style={styles.action}
           />
         )}
       </Animated.View>
@@ -57,6 +58,8 @@ const styles = StyleSheet.create({
   },
   toast: {
     flexDirection: "row",
+    // With large text, the action moves below the message.
+    flexWrap: "wrap",
     flexShrink: 1,
     alignItems: "center",
     maxWidth: MAX_CONTENT_WIDTH,
@@ -64,4 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: PILL_RADIUS,
   },
   message: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: 14 },
+  action: { maxWidth: "100%", marginLeft: "auto" },
 });

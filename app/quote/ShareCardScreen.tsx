@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
+import { ButtonGroup } from "@/components/ButtonGroup";
 import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { FormScreen } from "@/components/FormScreen";
@@ -10,6 +11,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { ImageCard } from "@/components/share/ImageCard";
 import { CARD_RADIUS } from "@/constants/layout";
 import { useShareCardScreen } from "@/hooks/quote/useShareCardScreen";
+import { useIsPhoneLandscape } from "@/hooks/ui/useIsPhoneLandscape";
 import { CARD_WIDTH, getCardFontSize } from "@/services/share/cardFontSize";
 import type { RouteProps } from "@/types/navigation";
 
@@ -22,6 +24,7 @@ const BACKGROUND_OPTIONS = [
 export function ShareCardScreen({ route, navigation }: RouteProps<"ShareCard">): ReactNode {
   const { quote, background, cardRef, isSharing, setBackground, shareImage, shareText } =
     useShareCardScreen(route.params.quoteId);
+  const isPhoneLandscape = useIsPhoneLandscape();
   const screenProps = { title: "Share quote", onClose: navigation.goBack };
 
   if (!quote) {
@@ -47,11 +50,12 @@ export function ShareCardScreen({ route, navigation }: RouteProps<"ShareCard">):
     );
   }
 
+  const FooterLayout = isPhoneLandscape ? ButtonGroup : Fragment;
   const footer = (
-    <>
+    <FooterLayout>
       <Button label="Share image" icon="export-variant" isBusy={isSharing} onPress={shareImage} />
       <Button variant="plain" {...textAction} />
-    </>
+    </FooterLayout>
   );
   return (
     <FormScreen {...screenProps} footer={footer}>
