@@ -43,8 +43,7 @@ function getRowIndex(element: Element | null): number {
   return element ? (element.props.index ?? getRowIndex(element.parent)) : -1;
 }
 
-export const pressElement = (element: Element) =>
-  runAction(() => fireEvent.press(element, PRESS_EVENT));
+const pressElement = (element: Element) => runAction(() => fireEvent.press(element, PRESS_EVENT));
 export const pressButton = (name: Name) => pressElement(getButton(name));
 export const pressCheckbox = (name: Name) => pressElement(getCheckbox(name));
 export const pressRadio = (name: Name) => pressElement(getRadio(name));
