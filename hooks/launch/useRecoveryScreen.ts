@@ -2,7 +2,8 @@ import { useState } from "react";
 import { EXPORT_FAILURE_MESSAGE } from "@/constants/messages";
 import { useServices } from "@/hooks/useServices";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
-import { createRawDataFile } from "@/services/storage/rawData";
+import { shareJsonParts } from "@/services/export/shareJsonParts";
+import { createRawDataFiles } from "@/services/storage/rawData";
 
 interface RecoveryScreenModel {
   failureMessage: string | undefined;
@@ -16,12 +17,7 @@ export function useRecoveryScreen(onRetry: () => Promise<void>): RecoveryScreenM
   const [failureMessage, setFailureMessage] = useState<string>();
 
   async function shareRawData(): Promise<void> {
-    const content = await createRawDataFile(storage);
-    await fileTransfer.shareFile({
-      name: "keepline-raw-data.json",
-      content,
-      mimeType: "application/json",
-    });
+    await shareJsonParts(fileTransfer, "keepline-raw-data", await createRawDataFiles(storage));
   }
 
   return {

@@ -5,6 +5,7 @@ import type { FileTransfer } from "@/types/files";
 import { buildJsonExport } from "./buildJsonExport";
 import { buildMarkdownExport } from "./buildMarkdownExport";
 import { createExportSnapshot } from "./exportSnapshot";
+import { shareJsonParts } from "./shareJsonParts";
 
 interface ExportServices {
   journal: Journal;
@@ -28,11 +29,6 @@ export async function exportJournal(
     return;
   }
 
-  const parts = await buildJsonExport(snapshot, now);
-  for (const [index, content] of parts.entries()) {
-    const suffix = parts.length > 1 ? `-part-${index + 1}-of-${parts.length}` : "";
-    const name = `${baseName}${suffix}.json`;
-    await fileTransfer.shareFile({ name, content, mimeType: "application/json" });
-  }
+  await shareJsonParts(fileTransfer, baseName, await buildJsonExport(snapshot, now));
   await settings.updateSettings({ lastExportAt: now.toISOString() });
 }

@@ -8,7 +8,7 @@ import type { ProgressListener } from "../progress";
 import { NewerVersionError } from "./NewerVersionError";
 import { type BackupFile, readBackupRecords, type UncheckedRecord } from "./readBackupRecords";
 
-/** Reads the live records of the readable buckets in the output of `createRawDataFile`. */
+/** Reads the live records of the readable buckets in a file from `createRawDataFiles`. */
 export async function readRawDataFile(
   json: JsonObject,
   onProgress?: ProgressListener,

@@ -1,5 +1,5 @@
 import { getBucketIndex } from "@/services/storage/buckets";
-import { createRawDataFile } from "@/services/storage/rawData";
+import { createRawDataFiles } from "@/services/storage/rawData";
 import { BUCKET_KEYS } from "@/services/storage/storageKeys";
 import { createQuote, createReflection, NOW } from "@/test/factories";
 import { createTestJournal } from "@/test/testJournal";
@@ -23,7 +23,7 @@ async function importRawData(quoteBucketValue?: string) {
   });
   if (quoteBucketValue) storage.values.set(BUCKET_KEYS[getBucketIndex(quote.id)], quoteBucketValue);
   const { journal, records } = await createTestJournal();
-  return { records, summary: await importText(journal, await createRawDataFile(storage)) };
+  return { records, summary: await importText(journal, (await createRawDataFiles(storage))[0]) };
 }
 
 it("imports only the live records", async () => {
