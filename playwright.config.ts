@@ -8,6 +8,7 @@ const SCREENSHOT_SIZES = {
   "320": { width: 320, height: 640 },
   "390": PHONE,
   "390-large-text": PHONE,
+  "844-landscape": { width: 844, height: 390 },
   "820": { width: 820, height: 1180 },
   "1180": { width: 1180, height: 820 },
 };

@@ -14,7 +14,6 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   return (
     <Row {...rowProps}>
       <Switch
-        aria-label={rowProps.title}
         // The native switch ignores `aria-label`.
         accessibilityLabel={rowProps.title}
         value={isOn}

@@ -5,7 +5,7 @@ import { SessionContext } from "@/context/SessionContext";
 import { ToastProvider } from "@/context/ToastProvider";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { useServices } from "@/hooks/useServices";
-import { getEditorRoute } from "@/services/drafts/draftKey";
+import { listDraftRoutes } from "@/services/drafts/draftKey";
 import { type Session, startSession } from "@/services/session";
 import { RootStack } from "./RootStack";
 
@@ -19,7 +19,7 @@ export function SessionRoot({
 
   const colors = { ...DefaultTheme.colors, background: palette.background };
   // An editor that was open when the app was killed opens again, with its draft.
-  const routes = [{ name: "Tabs" }, ...session.drafts.listKeys().map(getEditorRoute)];
+  const routes = [{ name: "Tabs" }, ...listDraftRoutes(session.drafts)];
   return (
     <SessionContext value={session}>
       <ToastProvider>

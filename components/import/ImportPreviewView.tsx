@@ -29,7 +29,7 @@ export function ImportPreviewView({ preview }: { preview: ImportPreview }): Reac
           description: formatAttribution(quote) || undefined,
         }))}
       />
-      <EntryReports invalid={preview.invalid} skipped={preview.skipped} />
+      <EntryReports reports={preview} />
     </ScrollColumn>
   );
 }

@@ -7,7 +7,8 @@ import { CountTiles } from "./CountTiles";
 import { EntryReports } from "./EntryReports";
 
 export function ImportSummaryView({ summary }: { summary: ImportSummary }): ReactNode {
-  const { addedReflectionCount, addedTagCount, skipped, invalid } = summary;
+  const { skipped, invalid } = summary;
+  const footnote = getFootnote(summary);
   return (
     <ScrollColumn>
       <CountTiles
@@ -18,12 +19,27 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }): Reac
           { label: "Invalid", count: invalid.length, color: "danger" },
         ]}
       />
-      <AppText variant="caption" color="textSecondary">
-        {summary.countUnit === "record"
-          ? "These counts include quotes, reflections, tags and AI Interpretations."
-          : `Also added: ${formatCount(addedReflectionCount, "reflection")} and ${formatCount(addedTagCount, "tag")}.`}
-      </AppText>
-      <EntryReports invalid={invalid} skipped={skipped} />
+      {footnote && (
+        <AppText variant="caption" color="textSecondary">
+          {footnote}
+        </AppText>
+      )}
+      <EntryReports reports={summary} />
     </ScrollColumn>
   );
+}
+
+function getFootnote({
+  countUnit,
+  addedReflectionCount,
+  addedTagCount,
+}: ImportSummary): string | undefined {
+  if (countUnit === "record") {
+    return "These counts include quotes, reflections, tags and AI Interpretations.";
+  }
+  const additions = [
+    addedReflectionCount > 0 && formatCount(addedReflectionCount, "reflection"),
+    addedTagCount > 0 && formatCount(addedTagCount, "tag"),
+  ].filter(Boolean);
+  return additions.length > 0 ? `Also added: ${additions.join(" and ")}.` : undefined;
 }

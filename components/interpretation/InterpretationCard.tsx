@@ -10,7 +10,7 @@ import { useTheme } from "@/hooks/ui/useTheme";
 
 export function InterpretationCard({ model }: { model: InterpretationModel }): ReactNode {
   const { palette } = useTheme();
-  const { interpretation, isOutdated, deleteOutput, confirmThemeTag } = model;
+  const { interpretation, isOutdated, hasTag, deleteOutput, confirmThemeTag } = model;
   if (!interpretation) return null;
 
   const { kind, content, themes = [] } = interpretation;
@@ -47,7 +47,7 @@ export function InterpretationCard({ model }: { model: InterpretationModel }): R
             <Chip
               key={theme}
               variant="theme"
-              icon="plus"
+              icon={hasTag(theme) ? "check" : "plus"}
               label={theme}
               accessibilityHint="Offers to add it as a tag"
               onPress={() => confirmThemeTag(theme)}

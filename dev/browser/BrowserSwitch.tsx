@@ -14,7 +14,7 @@ export function BrowserSwitch({
   return (
     <Touchable
       role="switch"
-      aria-label={props["aria-label"]}
+      aria-label={props.accessibilityLabel}
       aria-checked={value}
       onPress={() => onValueChange?.(!value)}
     >

@@ -2,6 +2,7 @@ import { useForm, useStore } from "@tanstack/react-form";
 import { useMemo, useState } from "react";
 import type { z } from "zod";
 import { useCloseScreen } from "@/hooks/navigation/useCloseScreen";
+import { useSetToast } from "@/hooks/ui/useToast";
 import { useSession } from "@/hooks/useSession";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 import type { Draft } from "@/types/forms";
@@ -34,6 +35,7 @@ export function useEditorForm<Values extends object>(
 ): EditorForm<Values> {
   const { draftKey, schema, getInitialValues, saveDraft } = options;
   const closeScreen = useCloseScreen();
+  const setToast = useSetToast();
   const runOnce = useSingleFlight();
   const { drafts } = useSession();
   const [restoredDraft] = useState(() => drafts.getDraft<Values>(draftKey));
@@ -45,6 +47,10 @@ export function useEditorForm<Values extends object>(
     validators: { onChange: schema },
     canSubmitWhenInvalid: true,
     onSubmitMeta: { closeEditor: closeScreen },
+    onSubmitInvalid({ value }) {
+      // The field and its own message can be scrolled out of view.
+      setToast({ message: `Not saved. ${schema.safeParse(value).error?.issues[0].message}` });
+    },
     async onSubmit({ value, meta }) {
       setHasSaveFailed(false);
       await saveDraft({ values: schema.parse(value), baseValues }, meta.closeEditor).catch(() =>

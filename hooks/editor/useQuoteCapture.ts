@@ -3,8 +3,10 @@ import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { usePickImage } from "@/hooks/scan/usePickImage";
 import { useSetToast } from "@/hooks/ui/useToast";
 import { useServices } from "@/hooks/useServices";
-import { mergeCapture } from "@/services/capture/mergeCapture";
+import { useSession } from "@/hooks/useSession";
+import { mergeCapture, replaceWithCapture } from "@/services/capture/mergeCapture";
 import { splitPastedQuote } from "@/services/capture/splitPastedQuote";
+import { SCAN_DRAFT_KEY } from "@/services/drafts/draftKey";
 import type { Toast } from "@/types/controls";
 import type { CapturedQuote, QuoteFormValues } from "@/types/forms";
 import type { EditorForm } from "./useEditorForm";
@@ -22,17 +24,22 @@ export function useQuoteCapture(
 ): CaptureActions {
   const navigation = useAppNavigation();
   const { clipboard } = useServices();
+  const { drafts } = useSession();
   const pickImage = usePickImage();
   const setToast = useSetToast();
+  const capturesRef = useRef<CapturedQuote[]>([]);
   const replaceToastRef = useRef<Toast>(undefined);
 
   const replaceText = useEffectEvent((capture: CapturedQuote) =>
-    updateValues(mergeCapture({ ...values, text: "" }, capture)),
+    updateValues(replaceWithCapture(values, capture, capturesRef.current)),
   );
 
   const applyCapture = useEffectEvent((capture: CapturedQuote) => {
     navigation.setParams({ capture: undefined });
     updateValues(mergeCapture(values, capture));
+    capturesRef.current.push(capture);
+    // The form's own draft now holds a scan that was restored at launch.
+    void drafts.setDraft(SCAN_DRAFT_KEY, undefined);
     if (values.text.trim() === "") return;
     replaceToastRef.current = {
       message: "Added after your text",

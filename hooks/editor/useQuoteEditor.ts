@@ -1,13 +1,11 @@
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { useAlert } from "@/hooks/ui/useAlert";
 import { useSetToast } from "@/hooks/ui/useToast";
-import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { getDraftKey } from "@/services/drafts/draftKey";
+import { completeQuote } from "@/services/journal/operations/completeQuote";
 import { addQuote, getQuoteFields, updateQuote } from "@/services/journal/operations/quotes";
-import { addReflection } from "@/services/journal/operations/reflections";
 import { quoteFormSchema } from "@/services/journal/schemas/forms";
-import { formatEntryDate } from "@/services/journal/timestamps";
 import { formatFullDate } from "@/services/text/formatDate";
 import type { Draft, QuoteFormValues } from "@/types/forms";
 import type { StackParams } from "@/types/navigation";
@@ -33,7 +31,6 @@ interface QuoteEditorModel extends CaptureActions {
 
 export function useQuoteEditor({ quoteId, capture }: StackParams["QuoteEditor"]): QuoteEditorModel {
   const navigation = useAppNavigation();
-  const { getNow } = useServices();
   const showAlert = useAlert();
   const { journal, librarySearch } = useSession();
   const setToast = useSetToast();
@@ -43,14 +40,10 @@ export function useQuoteEditor({ quoteId, capture }: StackParams["QuoteEditor"])
     return quote ? { ...EMPTY_VALUES, ...getQuoteFields(journal.records, quote) } : EMPTY_VALUES;
   }
 
-  function showDuplicateAlert(
-    { createdAt }: Quote,
-    note: string,
-  ): Promise<"open" | "save" | undefined> {
-    const noteMessage = note ? " Opening it adds your note as a reflection." : "";
+  function showDuplicateAlert({ createdAt }: Quote): Promise<"open" | "save" | undefined> {
     return showAlert({
       title: "Already in your journal",
-      message: `You saved this quote on ${formatFullDate(new Date(createdAt))}.${noteMessage}`,
+      message: `You saved this quote on ${formatFullDate(new Date(createdAt))}. Opening it adds your note, your tags and any details that it lacks.`,
       cancelLabel: "Keep editing",
       choices: [
         { label: "Save anyway", value: "save" },
@@ -64,20 +57,17 @@ export function useQuoteEditor({ quoteId, capture }: StackParams["QuoteEditor"])
     closeEditor: () => void,
   ): Promise<void> {
     const duplicate = quoteId ? undefined : librarySearch.findDuplicate(values.text);
-    const choice = duplicate ? await showDuplicateAlert(duplicate, values.note) : "save";
+    const choice = duplicate ? await showDuplicateAlert(duplicate) : "save";
 
+    const tagNames = [...values.tagNames, values.pendingTagName].filter(Boolean);
+    const fields = { ...values, tagNames };
     if (choice === "save") {
-      const fields = {
-        ...values,
-        tagNames: [...values.tagNames, values.pendingTagName].filter(Boolean),
-      };
       if (quoteId) await updateQuote(journal, quoteId, { values: fields, baseValues });
       else await addQuote(journal, fields);
       closeEditor();
       setToast({ message: "Quote saved" });
     } else if (choice === "open" && duplicate) {
-      const reflection = { body: values.note, entryDate: formatEntryDate(getNow()) };
-      if (values.note) await addReflection(journal, duplicate.id, reflection);
+      await completeQuote(journal, duplicate, fields);
       closeEditor();
       navigation.push("QuoteDetail", { quoteId: duplicate.id });
     }

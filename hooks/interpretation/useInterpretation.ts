@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useAlert } from "@/hooks/ui/useAlert";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useReportWrite, useSetToast } from "@/hooks/ui/useToast";
-import { useJournal } from "@/hooks/useJournal";
+import { useJournal, useTagNames } from "@/hooks/useJournal";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import {
@@ -13,6 +13,7 @@ import {
 import { isInterpretationOutdated } from "@/services/interpretation/interpretationSource";
 import { addTagToQuotes } from "@/services/journal/operations/tags";
 import { getTagNameError } from "@/services/journal/schemas/tag";
+import { hasTagName } from "@/services/journal/tagGroups";
 import type { AIInterpretation } from "@/types/records";
 
 export interface InterpretationModel {
@@ -21,6 +22,7 @@ export interface InterpretationModel {
   status: "idle" | "generating" | "generated" | "failed";
   generateOutput(): void;
   deleteOutput(): void;
+  hasTag(theme: string): boolean;
   confirmThemeTag(theme: string): Promise<void>;
 }
 
@@ -36,6 +38,10 @@ export function useInterpretation(
   const setToast = useSetToast();
   const [status, setStatus] = useState<InterpretationModel["status"]>("idle");
   const interpretation = useJournal((records) => getInterpretation(records, quoteId, kind));
+  const tagNames = useTagNames(
+    useJournal((records) => records.getLiveQuote(quoteId)?.tagIds) ?? [],
+  );
+  const hasTag = (theme: string): boolean => hasTagName(tagNames, theme);
   useAnnouncement(status === "generated" ? interpretation?.content : undefined);
 
   return {
@@ -45,6 +51,7 @@ export function useInterpretation(
         interpretation !== undefined && isInterpretationOutdated(records, interpretation),
     ),
     status,
+    hasTag,
     generateOutput() {
       setStatus("generating");
       generateInterpretation({ journal, localModel }, quoteId, kind).then(
@@ -56,6 +63,7 @@ export function useInterpretation(
       if (interpretation) void reportWrite(deleteInterpretation(journal, interpretation.id));
     },
     async confirmThemeTag(theme) {
+      if (hasTag(theme)) return setToast({ message: "This quote already has that tag." });
       // An imported theme can be longer than a tag.
       const error = getTagNameError(theme);
       if (error) return setToast({ message: error });

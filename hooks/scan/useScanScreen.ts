@@ -1,10 +1,12 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useDiscardGuard } from "@/hooks/editor/useDiscardGuard";
+import { useStoredDraft } from "@/hooks/editor/useStoredDraft";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { useBackButton } from "@/hooks/navigation/useBackButton";
 import { useAlert } from "@/hooks/ui/useAlert";
 import { useServices } from "@/hooks/useServices";
 import { hasCorrections, selectLines, type ScannedPage } from "@/services/capture/scanReview";
+import { SCAN_DRAFT_KEY } from "@/services/drafts/draftKey";
 import type { CapturedQuote } from "@/types/forms";
 import { type ScanPages, useScanPages } from "./useScanPages";
 
@@ -27,7 +29,13 @@ export function useScanScreen(initialImageUri: string | undefined): ScanScreenMo
   const [attributedPage, setAttributedPage] = useState<ScannedPage>();
   const isTextCorrected = review !== undefined && hasCorrections(review);
   const isCorrected = isTextCorrected || (review !== undefined && review.page === attributedPage);
-  const allowClose = useDiscardGuard(isCorrected || review?.earlierQuote !== undefined);
+  const unsavedQuote = isCorrected || review?.earlierQuote ? review.quote : undefined;
+  const draft = useMemo(
+    () => unsavedQuote && { values: unsavedQuote, baseValues: unsavedQuote },
+    [unsavedQuote],
+  );
+  const removeDraft = useStoredDraft(SCAN_DRAFT_KEY, draft);
+  const allowClose = useDiscardGuard(draft !== undefined, removeDraft);
 
   function closeStep(): void {
     if (review && step !== "recognized") showReview(review);
@@ -62,6 +70,7 @@ export function useScanScreen(initialImageUri: string | undefined): ScanScreenMo
     },
     closeStep,
     confirmQuote() {
+      removeDraft();
       allowClose();
       navigation.popTo("QuoteEditor", { capture: review?.quote }, { merge: true });
     },

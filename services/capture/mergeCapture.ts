@@ -27,6 +27,23 @@ export function mergeCapture(
   return changes;
 }
 
+/**
+ * Returns the changes that put `capture` in place of the form's text. An attribution that came
+ * with one of `earlierCaptures` leaves with that text.
+ */
+export function replaceWithCapture(
+  values: NewQuoteFields,
+  capture: CapturedQuote,
+  earlierCaptures: CapturedQuote[],
+): Partial<NewQuoteFields> {
+  const changes: Partial<NewQuoteFields> = { text: capture.text };
+  for (const name of ATTRIBUTION_FIELDS) {
+    const isCaptured = earlierCaptures.some((earlier) => earlier[name] === values[name]);
+    changes[name] = capture[name] || (isCaptured ? "" : values[name]);
+  }
+  return changes;
+}
+
 /** Normalizes the field as it is shown, so that the pages "72" and "p. 72" are equal. */
 function getComparisonKey(name: (typeof ATTRIBUTION_FIELDS)[number], value = ""): string {
   return normalizeText(formatAttribution({ [name]: value.trim() }));

@@ -1,5 +1,5 @@
 import { getTagNameError } from "@/services/journal/schemas/tag";
-import { getTagKey } from "@/services/journal/tagGroups";
+import { hasTagName } from "@/services/journal/tagGroups";
 import type { QuoteFormValues } from "@/types/forms";
 
 type TagInputState = Pick<QuoteFormValues, "tagNames" | "pendingTagName">;
@@ -26,8 +26,4 @@ export function parseTagInput(tagNames: string[], input: string): TagInputState 
     tagNames: names,
     pendingTagName: parts.join(",").replace(HASH_PREFIX_PATTERN, "").trimStart(),
   };
-}
-
-function hasTagName(tagNames: string[], name: string): boolean {
-  return tagNames.map(getTagKey).includes(getTagKey(name));
 }

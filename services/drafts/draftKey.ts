@@ -1,4 +1,9 @@
+import type { CapturedQuote } from "@/types/forms";
 import type { StackParams } from "@/types/navigation";
+import type { DraftStore } from "./draftStore";
+
+/** Holds the corrected text of Scan Review. */
+export const SCAN_DRAFT_KEY = "scan";
 
 type EditorRoute =
   | { name: "QuoteEditor"; params: StackParams["QuoteEditor"] }
@@ -11,6 +16,17 @@ export function getDraftKey({ name, params }: EditorRoute): string {
       ? ["quote", params.quoteId]
       : ["reflection", params.quoteId, params.reflectionId];
   return parts.join(":");
+}
+
+/** Returns an editor route per draft. A scan's draft opens in Add, because its image is gone. */
+export function listDraftRoutes(drafts: DraftStore): EditorRoute[] {
+  const editorKeys = drafts.listKeys().filter((key) => key !== SCAN_DRAFT_KEY);
+  const capture = drafts.getDraft<CapturedQuote>(SCAN_DRAFT_KEY)?.values;
+  if (!capture) return editorKeys.map(getEditorRoute);
+
+  const addRoute: EditorRoute = { name: "QuoteEditor", params: { capture } };
+  const otherKeys = editorKeys.filter((key) => key !== getDraftKey(addRoute));
+  return [...otherKeys.map(getEditorRoute), addRoute];
 }
 
 /** Inverse of `getDraftKey`. */

@@ -14,6 +14,10 @@ export function getTagKey(name: string): string {
   return name.trim().normalize("NFC").toLowerCase();
 }
 
+export function hasTagName(tagNames: string[], name: string): boolean {
+  return tagNames.map(getTagKey).includes(getTagKey(name));
+}
+
 export function indexTagGroups(liveTags: Tag[]): TagGroupIndex {
   const groupsByKey = new Map<string, TagGroup>();
   const groupsByTagId = new Map<string, TagGroup>();

@@ -5,9 +5,8 @@ import type { Journal } from "../journal";
 import type { JournalRecords } from "../JournalRecords";
 import { isSameVersion } from "../mergeRecords";
 import { applyChanges, applyEdit, wrapRecords } from "../recordVersions";
-import { formatEntryDate } from "../timestamps";
 import { restoreChildRecords } from "./deletion";
-import { buildReflection, preserveUnseenText } from "./reflections";
+import { preserveUnseenText, saveNote } from "./reflections";
 import { resolveField } from "./resolveField";
 import { ensureTags, resolveTagIds } from "./tags";
 
@@ -41,11 +40,7 @@ export function addQuote(journal: Journal, fields: NewQuoteFields): Promise<Quot
     };
     // The quote first, so that an interruption never leaves the note under a placeholder.
     await writer.saveRecords([{ type: "quote", data: quote }]);
-    if (fields.note) {
-      const note = { body: fields.note, entryDate: formatEntryDate(writer.now) };
-      const data = buildReflection(writer, quote.id, note);
-      await writer.saveRecords([{ type: "reflection", data }]);
-    }
+    await saveNote(writer, quote.id, fields.note);
     return quote;
   });
 }

@@ -6,7 +6,7 @@ import { applyChanges, applyEdit } from "../recordVersions";
 import { formatEntryDate } from "../timestamps";
 import { resolveField } from "./resolveField";
 
-export function buildReflection(
+function buildReflection(
   { now, generateId }: JournalWriter,
   quoteId: string,
   { body, entryDate }: ReflectionFields,
@@ -22,6 +22,17 @@ export function buildReflection(
     updatedAt: timestamp,
     editIds: [generateId()],
   };
+}
+
+/** Stores the note of the Add form as today's reflection, unless it is empty. */
+export async function saveNote(
+  writer: JournalWriter,
+  quoteId: string,
+  body: string,
+): Promise<void> {
+  if (body === "") return;
+  const data = buildReflection(writer, quoteId, { body, entryDate: formatEntryDate(writer.now) });
+  await writer.saveRecords([{ type: "reflection", data }]);
 }
 
 export function addReflection(

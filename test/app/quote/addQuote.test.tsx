@@ -129,6 +129,12 @@ describe("validation", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/is longer than 40/);
   });
 
+  it("repeats the error where scrolling cannot hide it", async () => {
+    await renderEditor("x".repeat(5_001));
+    await pressButton("Save");
+    expect(screen.getByText(/^Not saved\. The quote is longer/)).toBeOnTheScreen();
+  });
+
   it("saves once the error is corrected", async () => {
     const app = await renderEditor();
     await pressButton("Save");
@@ -187,6 +193,16 @@ describe("Paste", () => {
     expect(getField("Author")).toHaveDisplayValue("Anon");
   });
 
+  it("replaces an earlier paste's attribution on Replace instead", async () => {
+    const app = await renderEditor();
+    await pasteText(app, "“Know thyself.” — Socrates, Delphi");
+    await pasteText(app, "“Simplify, simplify.” — Henry Thoreau");
+    await pressButton("Replace instead");
+    expect(getField("Quote")).toHaveDisplayValue("Simplify, simplify.");
+    expect(getField("Author")).toHaveDisplayValue("Henry Thoreau");
+    expect(getField("Source")).toHaveDisplayValue("");
+  });
+
   it("withdraws Replace instead when the editor closes", async () => {
     await pasteText(await renderEditor("Typed."), "Pasted.");
     await pressButton("Cancel");
@@ -218,6 +234,15 @@ describe("a duplicate", () => {
     await pressButton("Save");
     await answerDialog("Open it");
     expect(screen.getByText("Met it again.")).toBeOnTheScreen();
+  });
+
+  it("gives the opened quote the details that it lacks", async () => {
+    const app = await renderEditor(quote.text);
+    await fillField("Author", "Anon");
+    await fillField("Page", "12");
+    await pressButton("Save");
+    await answerDialog("Open it");
+    expect(await app.readQuotes()).toMatchObject([{ author: quote.author, sourceLocation: "12" }]);
   });
 
   it("is stored on Save anyway", async () => {

@@ -11,7 +11,7 @@ import {
 import type { Tour } from "./tour";
 
 const SPREADSHEET = [
-  "Quote,Author,Source,Tags,Note",
+  "Quote,Author,Source,Tags,Note,Mood",
   "Forever is composed of nows.,Emily Dickinson,Poems,time,Read at dawn.",
   "Call me Ishmael.,Herman Melville,Moby-Dick,openings,",
   ",George Eliot,Middlemarch,,",
