@@ -57,7 +57,8 @@ function parseJsonObject(text: string): JsonObject | undefined {
 
 /** Read as a plain list, a versioned file of another format would lose all but its quotes. */
 function assertNoUnknownFormat(text: string): void {
-  const json = parseJsonObject(text.trim());
+  const trimmedText = text.trim();
+  const json = trimmedText.startsWith("{") && parseJsonObject(trimmedText);
   if (json && ("format" in json || "schemaVersion" in json)) {
     throw new ImportFileError(
       `This file’s format is unknown. The “format” of a Keepline export is “${EXPORT_FORMAT}”. ` +
