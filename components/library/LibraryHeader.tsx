@@ -19,7 +19,9 @@ export function LibraryHeader({ library }: { library: LibraryScreenModel }): Rea
       <Button
         isCompact
         variant="secondary"
-        label={selection.isAllSelected ? "Select none" : "Select all"}
+        icon={selection.isAllSelected ? "circle-outline" : "check-circle-outline"}
+        label={selection.isAllSelected ? "None" : "All"}
+        aria-label={selection.isAllSelected ? "Select none" : "Select all"}
         onPress={selection.toggleAll}
       />
     ),
