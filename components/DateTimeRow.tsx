@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 import { useBlurListener } from "@/hooks/navigation/useBlurListener";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { useServices } from "@/hooks/useServices";
-import { formatFullDate, formatTime } from "@/services/text/formatDate";
+import { formatFullDate, formatTimeOfDay } from "@/services/text/formatDate";
 import { ButtonRow } from "./ButtonRow";
 
 interface DateTimeRowProps {
@@ -36,7 +36,7 @@ export function DateTimeRow({ title, mode, value, onChange }: DateTimeRowProps):
       <ButtonRow
         icon={mode === "date" ? "calendar-blank-outline" : "clock-outline"}
         title={title}
-        description={mode === "date" ? formatFullDate(value) : formatTime(value)}
+        description={mode === "date" ? formatFullDate(value) : formatTimeOfDay(value)}
         onPress={openPicker}
       />
       <DateTimePicker

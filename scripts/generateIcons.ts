@@ -83,7 +83,7 @@ async function renderWidgetPreview(): Promise<Sharp> {
   ]);
 }
 
-async function generateIcons(): Promise<void> {
+async function writeIconVariants(): Promise<void> {
   const silhouette = await renderSilhouette();
   const foreground = renderIcon(FOREGROUND_CSS);
   const images = {
@@ -105,4 +105,4 @@ async function generateIcons(): Promise<void> {
   }
 }
 
-void generateIcons();
+void writeIconVariants();

@@ -14,13 +14,13 @@ export function formatRelativeDay(date: Date, now: Date): string {
 }
 
 /** Returns the time of day in the device's locale. */
-export function formatTime(date: Date): string {
+export function formatTimeOfDay(date: Date): string {
   return date.toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
 }
 
 /** Returns the time for today, and the day otherwise. */
 export function formatRelativeTime(date: Date, now: Date): string {
   return differenceInCalendarDays(now, date) === 0
-    ? formatTime(date)
+    ? formatTimeOfDay(date)
     : formatRelativeDay(date, now);
 }

@@ -1,4 +1,4 @@
-import { formatRelativeDay, formatRelativeTime, formatTime } from "@/services/text/formatDate";
+import { formatRelativeDay, formatRelativeTime, formatTimeOfDay } from "@/services/text/formatDate";
 
 // Half an hour into the local day that follows a 23-hour day.
 const NOW = new Date(2027, 2, 15, 0, 30);
@@ -19,6 +19,6 @@ it("returns yesterday across a year boundary", () => {
 });
 
 it("returns the time only for today", () => {
-  expect(formatRelativeTime(NOW, NOW)).toBe(formatTime(NOW));
+  expect(formatRelativeTime(NOW, NOW)).toBe(formatTimeOfDay(NOW));
   expect(formatRelativeTime(new Date(2027, 2, 14, 23, 59), NOW)).toBe("yesterday");
 });
