@@ -57,17 +57,11 @@ export class LibraryEntries {
 
   /** Adds, moves or removes the entry of `quoteId` to match the journal. */
   refreshEntry(quoteId: string): void {
-    const entries = this.newestEntries;
     const previousEntry = this.entriesById.get(quoteId);
-    if (previousEntry) entries.splice(entries.indexOf(previousEntry), 1);
     this.entriesById.delete(quoteId);
     this.authorEntries = undefined;
-
     const quote = this.records.getVisibleQuote(quoteId);
-    if (!quote) return;
-    const entry = this.createEntry(quote);
-    const isBefore = (index: number): boolean => compareEntries(entry, entries[index]) < 0;
-    entries.splice(findFirstIndex(entries.length, isBefore), 0, entry);
+    replaceEntry(this.newestEntries, previousEntry, quote && this.createEntry(quote));
   }
 
   private createEntry(quote: Quote): LibraryEntry {
@@ -93,6 +87,19 @@ export class LibraryEntries {
     }
     return [...entriesByAuthor.keys()].sort().flatMap((key) => entriesByAuthor.get(key) ?? []);
   }
+}
+
+/** Removes `previous` from the newest-first `entries`, and inserts `current` in order. */
+export function replaceEntry(
+  entries: LibraryEntry[],
+  previous: LibraryEntry | undefined,
+  current: LibraryEntry | undefined,
+): void {
+  const previousIndex = previous ? entries.indexOf(previous) : -1;
+  if (previousIndex !== -1) entries.splice(previousIndex, 1);
+  if (!current) return;
+  const isBefore = (index: number): boolean => compareEntries(current, entries[index]) < 0;
+  entries.splice(findFirstIndex(entries.length, isBefore), 0, current);
 }
 
 function compareEntries(left: LibraryEntry, right: LibraryEntry): number {

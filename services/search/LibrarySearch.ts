@@ -8,7 +8,7 @@ import { yieldToEventLoop } from "@/services/yieldToEventLoop";
 import type { LibraryFilters, LibraryQuery, SortOrder } from "@/types/library";
 import type { Quote } from "@/types/records";
 import { findCloseMatchIndexes } from "./closeMatches";
-import { LibraryEntries, type LibraryEntry } from "./LibraryEntries";
+import { LibraryEntries, type LibraryEntry, replaceEntry } from "./LibraryEntries";
 import { createFilterPredicate, hasFilters, type QuotePredicate } from "./libraryFilters";
 
 // Above this many changes in one write, sorting again is cheaper than moving each entry.
@@ -23,8 +23,8 @@ interface FilteredEntries {
   sortOrder: SortOrder;
   filters: LibraryFilters;
   predicate: QuotePredicate;
-  entries: readonly LibraryEntry[];
-  lastSearch?: { term: string; entries: readonly LibraryEntry[]; quoteIds: string[] };
+  entries: LibraryEntry[];
+  lastSearch?: { term: string; entries: LibraryEntry[]; quoteIds?: string[] };
 }
 
 /** Answers library queries from memory, and follows the journal's changes. */
@@ -53,16 +53,18 @@ export class LibrarySearch {
     const library = this.getLibraryEntries();
     const filtered = this.getFilteredEntries(query);
     const term = normalizeText(query.searchText).trim();
-    const { lastSearch } = filtered;
-    if (lastSearch?.term === term) return lastSearch.quoteIds;
-
-    // A longer term can only match entries that the last term matched.
-    const candidates = lastSearch && term.includes(lastSearch.term) ? lastSearch : filtered;
-    const entries = term
-      ? candidates.entries.filter((entry) => library.getSearchText(entry).includes(term))
-      : candidates.entries;
-    filtered.lastSearch = { term, entries, quoteIds: entries.map((entry) => entry.quoteId) };
-    return filtered.lastSearch.quoteIds;
+    let search = filtered.lastSearch;
+    if (search?.term !== term) {
+      // A longer term can only match entries that the last term matched.
+      const candidates = search && term.includes(search.term) ? search.entries : filtered.entries;
+      const entries = term
+        ? candidates.filter((entry) => library.getSearchText(entry).includes(term))
+        : candidates.slice();
+      search = { term, entries };
+      filtered.lastSearch = search;
+    }
+    search.quoteIds ??= search.entries.map((entry) => entry.quoteId);
+    return search.quoteIds;
   }
 
   /** Returns the quotes that hold the query's words in any order, with up to one typo in each. */
@@ -99,7 +101,7 @@ export class LibrarySearch {
       const sortedEntries = this.getLibraryEntries().getSortedEntries(sortOrder);
       const entries = hasFilters(filters)
         ? sortedEntries.filter((entry) => predicate(entry.quote))
-        : sortedEntries;
+        : sortedEntries.slice();
       this.lastFiltered = { sortOrder, filters, predicate, entries };
     }
     return this.lastFiltered;
@@ -130,8 +132,21 @@ export class LibrarySearch {
   }
 
   private refreshEntry(quoteId: string): void {
-    this.getLibraryEntries().refreshEntry(quoteId);
-    this.lastFiltered = undefined;
+    const library = this.getLibraryEntries();
+    const previousEntry = library.getEntry(quoteId);
+    library.refreshEntry(quoteId);
+    // A result in the default order is updated in place. Any other is computed again.
+    if (this.lastFiltered?.sortOrder !== "newest") this.lastFiltered = undefined;
+    if (!this.lastFiltered) return;
+
+    const { predicate, entries, lastSearch } = this.lastFiltered;
+    const entry = library.getEntry(quoteId);
+    const isListed = entry !== undefined && predicate(entry.quote);
+    replaceEntry(entries, previousEntry, isListed ? entry : undefined);
+    if (!lastSearch) return;
+    const isMatch = isListed && library.getSearchText(entry).includes(lastSearch.term);
+    replaceEntry(lastSearch.entries, previousEntry, isMatch ? entry : undefined);
+    lastSearch.quoteIds = undefined;
   }
 }
 
