@@ -8,7 +8,8 @@ const moduleNameMapper = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a file also transforms the modules that load lazily.
+  testTimeout: 180_000,
   // The default leaves one core idle, which doubles the duration on two cores.
   maxWorkers: "100%",
   // A worker retains memory from each file that loads the app.
