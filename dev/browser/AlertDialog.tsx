@@ -11,18 +11,18 @@ import type { AlertOptions } from "@/types/controls";
 
 interface OpenAlert extends AlertOptions<unknown> {
   /** `choiceIndex` is undefined for a cancellation. */
-  close(choiceIndex?: number): void;
+  closeAlert(choiceIndex?: number): void;
 }
 
 const alertStore = createStore<{ alert?: OpenAlert }>(() => ({}));
 
 export function showAlert<Value>(options: AlertOptions<Value>): Promise<Value | undefined> {
   return new Promise((resolve) => {
-    function close(choiceIndex?: number): void {
+    function closeAlert(choiceIndex?: number): void {
       alertStore.setState({ alert: undefined });
       resolve(choiceIndex === undefined ? undefined : options.choices[choiceIndex].value);
     }
-    alertStore.setState({ alert: { ...options, close } });
+    alertStore.setState({ alert: { ...options, closeAlert } });
   });
 }
 
@@ -36,7 +36,7 @@ export function AlertDialog(): ReactNode {
   const { alert } = useStore(alertStore);
   if (!alert) return null;
   return (
-    <Modal transparent aria-label={alert.title} onRequestClose={() => alert.close()}>
+    <Modal transparent aria-label={alert.title} onRequestClose={() => alert.closeAlert()}>
       <View style={[styles.scrim, { backgroundColor: palette.scrim }]}>
         <Card style={styles.dialog}>
           <AppText role="heading" variant="section">
@@ -51,7 +51,7 @@ export function AlertDialog(): ReactNode {
               variant="plain"
               label={alert.cancelLabel}
               labelColor="textSecondary"
-              onPress={() => alert.close()}
+              onPress={() => alert.closeAlert()}
               style={styles.button}
             />
             {alert.choices.map(({ label, isDestructive }, index) => (
@@ -61,7 +61,7 @@ export function AlertDialog(): ReactNode {
                 variant="plain"
                 label={label}
                 labelColor={isDestructive ? "danger" : "primary"}
-                onPress={() => alert.close(index)}
+                onPress={() => alert.closeAlert(index)}
                 style={styles.button}
               />
             ))}

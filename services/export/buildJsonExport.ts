@@ -1,10 +1,9 @@
 import { SCHEMA_VERSION } from "@/constants/limits";
+import { countUtf8Bytes } from "@/services/text/countUtf8Bytes";
 import { visitInBatches } from "@/services/visitInBatches";
 import type { RecordType } from "@/types/records";
 import { ARRAY_KEYS, EXPORT_FORMAT, MAX_IMPORT_BYTES } from "./exportFormat";
 import type { ExportSnapshot } from "./exportSnapshot";
-
-const ENCODER = new TextEncoder();
 
 interface RecordLine {
   type: RecordType;
@@ -53,7 +52,7 @@ export async function buildJsonExport(
 function createLine(type: RecordType, data: object): RecordLine {
   // An import takes an unescaped U+FFFD as the sign of a wrong encoding.
   const text = `\n    ${JSON.stringify(data).replaceAll("\uFFFD", "\\ufffd")}`;
-  return { type, text, byteCount: ENCODER.encode(text).length + 1 };
+  return { type, text, byteCount: countUtf8Bytes(text) + 1 };
 }
 
 function countBytes(lines: RecordLine[]): number {

@@ -1,4 +1,5 @@
 import { countCodePoints } from "@/services/text/codePoints";
+import { countUtf8Bytes } from "@/services/text/countUtf8Bytes";
 import { splitText } from "@/services/text/splitText";
 
 // Instructions, prompt and response share 4,096 tokens. The prompt is measured in UTF-8 bytes,
@@ -12,7 +13,7 @@ const TARGET_FILL_RATIO = 0.9;
 
 /** Returns the size of `text` as an element of a JSON array, with its escapes and comma. */
 function countPromptBytes(text: string): number {
-  return new TextEncoder().encode(`${JSON.stringify(text)},`).length;
+  return countUtf8Bytes(`${JSON.stringify(text)},`);
 }
 
 /** Splits `text` into parts of at most `maxBytes` in a prompt. Joining the parts gives `text`. */

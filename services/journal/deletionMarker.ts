@@ -20,7 +20,7 @@ export function isRestorable(data: RecordData): boolean {
 }
 
 /**
- * Returns the tombstone without its content. The marker stays for good, so that a device that was
+ * Returns the tombstone without its content. The marker is permanent, so that a device that was
  * offline cannot bring the record back. Its `updatedAt` is 1 ms later, so it wins only over the
  * tombstone and older versions.
  */

@@ -1,7 +1,6 @@
 import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { splitIntoBatches } from "@/services/splitIntoBatches";
-import { getBucketIndex } from "@/services/storage/buckets";
-import { BUCKET_KEYS } from "@/services/storage/storageKeys";
+import { getBucketIndex, groupByBucket } from "@/services/storage/buckets";
 import { createTaskQueue } from "@/services/taskQueue";
 import { hashText } from "@/services/text/hashText";
 import { yieldToEventLoop } from "@/services/yieldToEventLoop";
@@ -61,7 +60,7 @@ export class QuoteEmbedder {
     if (pendingIds.length > EMBEDDING_BATCH_SIZE) this.hasBacklog = true;
 
     // One bucket at a time, so that each is written once and an interrupted pass keeps its progress.
-    for (const bucketIds of groupByBucket(pendingIds)) {
+    for (const bucketIds of groupByBucket(pendingIds, (id) => id)) {
       for (const quoteIds of splitIntoBatches(bucketIds, EMBEDDING_BATCH_SIZE)) {
         await yieldToEventLoop();
         if (!isEnabled()) return;
@@ -129,10 +128,4 @@ export class QuoteEmbedder {
       this.pendingIds.add(quoteId);
     }
   }
-}
-
-function groupByBucket(quoteIds: string[]): string[][] {
-  const groups = BUCKET_KEYS.map((): string[] => []);
-  for (const quoteId of quoteIds) groups[getBucketIndex(quoteId)].push(quoteId);
-  return groups.filter((group) => group.length > 0);
 }

@@ -5,6 +5,7 @@ import { interpretationSchema } from "@/services/journal/schemas/interpretation"
 import { quoteSchema } from "@/services/journal/schemas/quote";
 import { reflectionSchema } from "@/services/journal/schemas/reflection";
 import { tagSchema } from "@/services/journal/schemas/tag";
+import { tryParseJson } from "@/services/text/tryParseJson";
 import type { CloudRecord } from "@/types/cloudStore";
 import type { JournalRecord } from "@/types/records";
 
@@ -47,17 +48,8 @@ export function encodePayload({ type, data }: JournalRecord): string {
 
 /** Returns undefined when `payload` is invalid, has another `schemaVersion` or mismatches `key`. */
 export function decodePayload({ key, payload }: CloudRecord): JournalRecord | undefined {
-  const content = parseJson(payload);
+  const content = tryParseJson(payload);
   if (!versionSchema.safeParse(content).success) return undefined;
   const record = recordSchema.safeParse(content).data;
   return record && getRecordKey(record) === key ? record : undefined;
-}
-
-/** Returns undefined when `text` is not valid JSON. */
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }

@@ -1,5 +1,4 @@
-import { getBucketIndex } from "@/services/storage/buckets";
-import { BUCKET_KEYS } from "@/services/storage/storageKeys";
+import { groupByBucket } from "@/services/storage/buckets";
 import type { OutgoingRecord } from "@/types/cloudStore";
 import type { StoredRecord } from "@/types/records";
 import { encodePayload, getRecordKey } from "./cloudPayload";
@@ -18,7 +17,8 @@ interface PushBatch {
 export function* createPushBatches(records: StoredRecord[]): Generator<PushBatch> {
   let batch: PushBatch = { storedRecords: [], outgoingRecords: [] };
   let payloadLength = 0;
-  for (const record of sortByBucket(records)) {
+  // In bucket order, acknowledging a batch rewrites a few buckets instead of most of them.
+  for (const record of groupByBucket(records, ({ data }) => data.id).flat()) {
     const payload = encodePayload(record);
     const baseVersion = record.cloudVersion;
     batch.storedRecords.push(record);
@@ -34,11 +34,4 @@ export function* createPushBatches(records: StoredRecord[]): Generator<PushBatch
     }
   }
   if (batch.storedRecords.length > 0) yield batch;
-}
-
-/** In bucket order, acknowledging a batch rewrites a few buckets instead of most of them. */
-function sortByBucket(records: StoredRecord[]): StoredRecord[] {
-  const buckets = BUCKET_KEYS.map((): StoredRecord[] => []);
-  for (const record of records) buckets[getBucketIndex(record.data.id)].push(record);
-  return buckets.flat();
 }

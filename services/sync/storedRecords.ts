@@ -1,8 +1,7 @@
+import { RECORD_TYPES } from "@/constants/recordTypes";
 import type { JournalRecords } from "@/services/journal/JournalRecords";
-import type { RecordType, StoredRecord } from "@/types/records";
+import type { StoredRecord } from "@/types/records";
 import { parseRecordKey } from "./cloudPayload";
-
-const RECORD_TYPES: RecordType[] = ["quote", "tag", "reflection", "interpretation"];
 
 export function listStoredRecords(records: JournalRecords): StoredRecord[] {
   const [firstTable, ...otherTables] = RECORD_TYPES.map((type) => records.listStored(type));

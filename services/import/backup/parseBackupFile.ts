@@ -1,6 +1,7 @@
 import { SCHEMA_VERSION } from "@/constants/limits";
 import { ARRAY_KEYS, EXPORT_FORMAT } from "@/services/export/exportFormat";
 import { RAW_DATA_FORMAT } from "@/services/storage/rawData";
+import { tryParseJson } from "@/services/text/tryParseJson";
 import type { RecordType } from "@/types/records";
 import type { ExternalFile } from "../external/externalFile";
 import { normalizeFileText } from "../external/normalizeFileText";
@@ -47,12 +48,8 @@ export async function parseBackupFile(
 }
 
 function parseJsonObject(text: string): JsonObject | undefined {
-  try {
-    const json: unknown = JSON.parse(text);
-    return isJsonObject(json) ? json : undefined;
-  } catch {
-    return undefined;
-  }
+  const json = tryParseJson(text);
+  return isJsonObject(json) ? json : undefined;
 }
 
 /** Read as a plain list, a versioned file of another format would lose all but its quotes. */

@@ -11,6 +11,7 @@ import {
 import { readKoreaderTable } from "@/services/import/external/table/koreader";
 import type { Table } from "@/services/import/external/table/table";
 import { ImportFileError } from "@/services/import/ImportFileError";
+import { tryParseJson } from "@/services/text/tryParseJson";
 
 // A leading comment is matched so that the error names JSON. "[Draft] Quotes" is a table's title.
 const JSON_START_PATTERN = /^\s*(?:\/\/.*\n\s*)*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/;
@@ -19,14 +20,6 @@ const STRING_OR_OBJECT_BOUNDARY_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"|\}\s*\{/g;
 
 export function isJsonText(text: string): boolean {
   return JSON_START_PATTERN.test(text);
-}
-
-function tryParseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** JSON Lines and older KOReader exports are objects one after another. */
