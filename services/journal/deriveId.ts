@@ -1,7 +1,9 @@
 import { stringify } from "uuid";
 import { calculateMurmurHash128 } from "./murmurHash128";
 
-const ENCODER = new TextEncoder();
+// Two views of the 16 bytes of an id, reused by every call.
+const idWords = new Int32Array(4);
+const idBytes = new Uint8Array(idWords.buffer);
 
 /**
  * Returns a UUID of `parts`, equal on every device. Part of the data format: another result would
@@ -10,9 +12,9 @@ const ENCODER = new TextEncoder();
  */
 export function deriveId(...parts: string[]): string {
   // JSON keeps the parts distinct and escapes lone surrogates, which UTF-8 cannot encode.
-  const bytes = calculateMurmurHash128(ENCODER.encode(JSON.stringify(parts)));
+  idWords.set(calculateMurmurHash128(JSON.stringify(parts)));
   // The version and variant bits of RFC 9562.
-  bytes[6] = (bytes[6] & 0x0f) | 0x80;
-  bytes[8] = (bytes[8] & 0x3f) | 0x80;
-  return stringify(bytes);
+  idBytes[6] = (idBytes[6] & 0x0f) | 0x80;
+  idBytes[8] = (idBytes[8] & 0x3f) | 0x80;
+  return stringify(idBytes);
 }

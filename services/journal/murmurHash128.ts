@@ -8,36 +8,57 @@ const C2 = 0xab0e9789 | 0;
 const C3 = 0x38b34ae5 | 0;
 const C4 = 0xa1e38b93 | 0;
 
-/** Returns the 16 bytes of MurmurHash3 x86_128 (Austin Appleby, public domain) with seed 0. */
-export function calculateMurmurHash128(bytes: Uint8Array): Uint8Array {
-  const tailIndex = Math.floor(bytes.length / BLOCK_BYTES) * WORDS_PER_BLOCK;
-  const words = new Int32Array(tailIndex + WORDS_PER_BLOCK);
-  new Uint8Array(words.buffer).set(bytes);
+const ENCODER = new TextEncoder();
+// Two views of one buffer that every call reuses: allocating it takes as long as the hash.
+let bufferBytes = new Uint8Array();
+let bufferWords = new Int32Array();
 
-  // The four lanes are written out, because a loop over them is much slower without a JIT.
-  let [h1, h2, h3, h4] = [0, 0, 0, 0];
-  for (let index = 0; index < tailIndex; index += WORDS_PER_BLOCK) {
-    h1 ^= mixWord(words[index], C1, 15, C2);
-    h1 = (imul(((h1 << 19) | (h1 >>> 13)) + h2, 5) + 0x561ccd1b) | 0;
-    h2 ^= mixWord(words[index + 1], C2, 16, C3);
-    h2 = (imul(((h2 << 17) | (h2 >>> 15)) + h3, 5) + 0x0bcaa747) | 0;
-    h3 ^= mixWord(words[index + 2], C3, 17, C4);
-    h3 = (imul(((h3 << 15) | (h3 >>> 17)) + h4, 5) + 0x96cd1c35) | 0;
-    h4 ^= mixWord(words[index + 3], C4, 18, C1);
-    h4 = (imul(((h4 << 13) | (h4 >>> 19)) + h1, 5) + 0x32ac3b17) | 0;
+/**
+ * Returns the four 32-bit lanes of MurmurHash3 x86_128 (Austin Appleby, public domain), with seed
+ * 0, of `text` in UTF-8.
+ */
+export function calculateMurmurHash128(text: string): number[] {
+  const byteCount = encodeIntoBuffer(text);
+  const words = bufferWords;
+  const tailIndex = Math.floor(byteCount / BLOCK_BYTES) * WORDS_PER_BLOCK;
+
+  // The lanes and rotations are written out, because loops and calls are slow without a JIT.
+  let h1 = 0;
+  let h2 = 0;
+  let h3 = 0;
+  let h4 = 0;
+  for (let index = 0; ; index += WORDS_PER_BLOCK) {
+    const k1 = imul(words[index], C1);
+    const k2 = imul(words[index + 1], C2);
+    const k3 = imul(words[index + 2], C3);
+    const k4 = imul(words[index + 3], C4);
+    const x1 = h1 ^ imul((k1 << 15) | (k1 >>> 17), C2);
+    const x2 = h2 ^ imul((k2 << 16) | (k2 >>> 16), C3);
+    const x3 = h3 ^ imul((k3 << 17) | (k3 >>> 15), C4);
+    const x4 = h4 ^ imul((k4 << 18) | (k4 >>> 14), C1);
+    if (index === tailIndex) return finalizeLanes([x1, x2, x3, x4], byteCount);
+    h1 = (imul(((x1 << 19) | (x1 >>> 13)) + h2, 5) + 0x561ccd1b) | 0;
+    h2 = (imul(((x2 << 17) | (x2 >>> 15)) + h3, 5) + 0x0bcaa747) | 0;
+    h3 = (imul(((x3 << 15) | (x3 >>> 17)) + h4, 5) + 0x96cd1c35) | 0;
+    h4 = (imul(((x4 << 13) | (x4 >>> 19)) + h1, 5) + 0x32ac3b17) | 0;
   }
-  h1 ^= mixWord(words[tailIndex], C1, 15, C2);
-  h2 ^= mixWord(words[tailIndex + 1], C2, 16, C3);
-  h3 ^= mixWord(words[tailIndex + 2], C3, 17, C4);
-  h4 ^= mixWord(words[tailIndex + 3], C4, 18, C1);
-
-  const mixedState = mixLanes([h1, h2, h3, h4].map((value) => value ^ bytes.length));
-  return new Uint8Array(new Int32Array(mixLanes(mixedState.map(mixBits))).buffer);
 }
 
-function mixWord(word: number, firstFactor: number, rotation: number, lastFactor: number): number {
-  const product = imul(word, firstFactor);
-  return imul((product << rotation) | (product >>> (32 - rotation)), lastFactor);
+/** Writes `text` and then a block of zeros. Returns the byte count of `text`. */
+function encodeIntoBuffer(text: string): number {
+  // A UTF-16 code unit takes at most three bytes, so one word each is enough.
+  const wordCount = text.length + WORDS_PER_BLOCK;
+  if (bufferWords.length < wordCount) {
+    bufferWords = new Int32Array(wordCount);
+    bufferBytes = new Uint8Array(bufferWords.buffer);
+  }
+  const { written } = ENCODER.encodeInto(text, bufferBytes);
+  bufferBytes.fill(0, written, written + BLOCK_BYTES);
+  return written;
+}
+
+function finalizeLanes(lanes: number[], byteCount: number): number[] {
+  return mixLanes(mixLanes(lanes.map((lane) => lane ^ byteCount)).map(mixBits));
 }
 
 function mixLanes(state: number[]): number[] {

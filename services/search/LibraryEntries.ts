@@ -1,10 +1,10 @@
 import { findFirstIndex } from "@/services/binarySearch";
 import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { compareNewestFirst } from "@/services/journal/recordOrder";
+import { memoizeByText } from "@/services/memoizeByText";
 import { normalizeText } from "@/services/text/normalizeText";
 import type { SortOrder } from "@/types/library";
 import type { Quote } from "@/types/records";
-import { createNameNormalizer } from "./nameNormalizer";
 
 export interface LibraryEntry {
   quote: Quote;
@@ -24,7 +24,7 @@ const NO_AUTHOR_KEY = "\uffff";
 /** The visible quotes, kept newest first. The other orders are derived from that one. */
 export class LibraryEntries {
   private readonly entriesById = new Map<string, LibraryEntry>();
-  private readonly normalizeName = createNameNormalizer();
+  private readonly normalizeName = memoizeByText(normalizeText);
   private readonly newestEntries: LibraryEntry[];
   private authorEntries?: LibraryEntry[];
 

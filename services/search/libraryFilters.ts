@@ -1,7 +1,8 @@
 import type { JournalRecords } from "@/services/journal/JournalRecords";
+import { memoizeByText } from "@/services/memoizeByText";
+import { normalizeText } from "@/services/text/normalizeText";
 import type { LibraryFilters } from "@/types/library";
 import type { Quote } from "@/types/records";
-import { createNameNormalizer } from "./nameNormalizer";
 
 export type QuotePredicate = (quote: Quote) => boolean;
 
@@ -17,7 +18,7 @@ export function createFilterPredicate(
 ): QuotePredicate {
   const { isFavoritesOnly, tagNames, author, source } = filters;
   const tagIdGroups = tagNames.map((name) => records.getTagGroup(name)?.tagIds ?? []);
-  const normalizeName = createNameNormalizer();
+  const normalizeName = memoizeByText(normalizeText);
   const authorKey = normalizeName(author);
   const sourceKey = normalizeName(source);
   return (quote) =>

@@ -4,6 +4,7 @@ const SPECIAL_CHARACTER_PATTERN = /[^ -~]/;
 const DIACRITICS = "\u0300-\u036f";
 // The whitespace other than a space that remains in NFKD.
 const SEPARATORS = "\t\n\v\f\r\u1680\u2028\u2029\ufeff";
+const NON_SPACE_WHITESPACE_PATTERN = /[^\S ]/;
 // A single space is left unmatched, because replacing each one is slow.
 const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
@@ -21,9 +22,9 @@ const FOLDED_CHARACTER_PATTERN = new RegExp(
 );
 
 export function collapseWhitespace(text: string): string {
-  // Most texts are plain, and these two checks take half as long as the replacement's scan.
-  const isPlain = !SPECIAL_CHARACTER_PATTERN.test(text) && !text.includes("  ");
-  return isPlain ? text : text.replace(IRREGULAR_WHITESPACE_PATTERN, " ");
+  // Most texts need no change, and these two checks take half as long as the replacement's scan.
+  const isCollapsed = !NON_SPACE_WHITESPACE_PATTERN.test(text) && !text.includes("  ");
+  return isCollapsed ? text : text.replace(IRREGULAR_WHITESPACE_PATTERN, " ");
 }
 
 /**
