@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from "@/services/yieldToEventLoop";
+import { createThrottledYield } from "@/services/yieldToEventLoop";
 
 const BATCH_SIZE = 1_000;
 
@@ -8,10 +8,11 @@ export async function visitInBatches<Item>(
   visitItem: (item: Item, index: number) => void,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
+  const yieldIfDue = createThrottledYield();
   for (let index = 0; index < items.length; index++) {
     if (index > 0 && index % BATCH_SIZE === 0) {
       onProgress?.(index / items.length);
-      await yieldToEventLoop();
+      await yieldIfDue();
     }
     visitItem(items[index], index);
   }

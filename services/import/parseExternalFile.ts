@@ -9,7 +9,7 @@ import { normalizeFileText } from "@/services/import/external/normalizeFileText"
 import { parseTable } from "@/services/import/external/table/parseTable";
 import { readDelimitedTable } from "@/services/import/external/table/readDelimitedTable";
 import { isJsonText, readJsonTable } from "@/services/import/external/table/readJsonTable";
-import { yieldToEventLoop } from "@/services/yieldToEventLoop";
+import { createThrottledYield } from "@/services/yieldToEventLoop";
 
 function* createParseTask(fileText: string, options: ParseOptions): ParseTask {
   const text = normalizeFileText(fileText);
@@ -38,10 +38,11 @@ export async function parseExternalFileAsync(
   options: ParseOptions & { onProgress?: (fraction: number) => void } = {},
 ): Promise<ExternalFile> {
   const task = createParseTask(fileText, options);
+  const yieldIfDue = createThrottledYield();
   let step = task.next();
   while (!step.done) {
     options.onProgress?.(step.value);
-    await yieldToEventLoop();
+    await yieldIfDue();
     step = task.next();
   }
   options.onProgress?.(1);

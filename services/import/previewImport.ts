@@ -73,7 +73,7 @@ function countReflections(file: ParsedFile): number {
 
 function countTags(file: ParsedFile): number {
   const names = new Set<string>();
-  if (isBackupFile(file)) for (const { name } of file.tags) names.add(name);
-  else for (const { tagNames } of file.quotes) tagNames.forEach((name) => names.add(name));
+  if (isBackupFile(file)) file.tags.forEach(({ name }) => names.add(name));
+  else file.quotes.forEach(({ tagNames }) => tagNames.forEach((name) => names.add(name)));
   return new Set(Array.from(names, getTagKey)).size;
 }

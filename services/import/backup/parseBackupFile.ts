@@ -23,12 +23,14 @@ export async function parseBackupFile(
   text: string,
   onProgress?: ProgressListener,
 ): Promise<BackupFile | undefined> {
+  const jsonStart = text.indexOf("{");
+  if (jsonStart === -1) return undefined;
   if (!FORMAT_PATTERN.test(text)) {
     assertNoUnknownFormat(text);
     return undefined;
   }
   // Leaves out a BOM or a Markdown fence.
-  const json = parseJsonObject(text.slice(text.indexOf("{"), text.lastIndexOf("}") + 1));
+  const json = parseJsonObject(text.slice(jsonStart, text.lastIndexOf("}") + 1));
   if (json?.format === RAW_DATA_FORMAT) return readRawDataFile(json, onProgress);
 
   // Called for its encoding check. The normalized text would alter the user's characters.

@@ -7,8 +7,8 @@ import {
   MAX_TAG_LENGTH,
 } from "@/constants/limits";
 import { SKIP_REASONS } from "@/services/import/entryReports";
+import type { DateOrderResolver } from "@/services/import/external/calendarDay";
 import type {
-  DateOrder,
   EntryReport,
   ExternalFile,
   ExternalFormat,
@@ -16,6 +16,7 @@ import type {
 } from "@/services/import/external/externalFile";
 import { parseDate } from "@/services/import/external/parseDate";
 import { deduplicateNames, QuoteSet } from "@/services/import/external/QuoteSet";
+import { memoizeByText } from "@/services/memoizeByText";
 import { isWithinLength, truncateCodePoints } from "@/services/text/codePoints";
 import { formatNumber } from "@/services/text/formatCount";
 import { collapseWhitespace } from "@/services/text/normalizeText";
@@ -46,6 +47,10 @@ export interface Entry extends Omit<ExternalQuote, "createdAt"> {
 
 type ReportedEntry = Pick<Entry, "number"> & Partial<Pick<Entry, "source" | "reflectionBodies">>;
 
+function isLongNote(note: string): boolean {
+  return !isWithinLength(note, MAX_REFLECTION_LENGTH);
+}
+
 function splitNote(note: string): string[] {
   return splitText(note, MAX_REFLECTION_LENGTH)
     .map((part) => part.trim())
@@ -55,11 +60,13 @@ function splitNote(note: string): string[] {
 /** Builds the result for every format: applies the limits, merges repeats and keeps the reports. */
 export class QuoteCollector {
   readonly file: ExternalFile;
-  private readonly dateOrder?: DateOrder;
+  private readonly resolveDateOrder?: DateOrderResolver;
   private readonly quoteSet = new QuoteSet();
+  /** Also lets all quotes share one string for each author, source and tag. */
+  private readonly convertToLine = memoizeByText(collapseWhitespace);
 
-  constructor(format: ExternalFormat, dateOrder?: DateOrder) {
-    this.dateOrder = dateOrder;
+  constructor(format: ExternalFormat, resolveDateOrder?: DateOrderResolver) {
+    this.resolveDateOrder = resolveDateOrder;
     this.file = { format, quotes: this.quoteSet.quotes, skipped: [], invalid: [], omissions: [] };
   }
 
@@ -97,13 +104,17 @@ export class QuoteCollector {
       sourceLocation: sourceLocation ? this.fitField(entry, "location", sourceLocation) : undefined,
       createdAt: entry.dateText ? this.readDate(entry) : undefined,
       isFavorite: entry.isFavorite,
-      tagNames: deduplicateNames(tagNames.map((name) => this.fitField(entry, "tag", name))),
-      reflectionBodies: notes.length > 0 ? notes.flatMap(splitNote) : notes,
+      tagNames: tagNames.length > 0 ? this.fitTagNames(entry) : tagNames,
+      reflectionBodies: notes.some(isLongNote) ? notes.flatMap(splitNote) : notes,
     };
   }
 
+  private fitTagNames(entry: Entry): string[] {
+    return deduplicateNames(entry.tagNames.map((name) => this.fitField(entry, "tag", name)));
+  }
+
   private readDate(entry: Entry): string | undefined {
-    const date = parseDate(entry.dateText, this.dateOrder);
+    const date = parseDate(entry.dateText, this.resolveDateOrder);
     if (!date) {
       this.reportOmission(entry, `Imported without its date: “${entry.dateText}” is unreadable.`);
     }
@@ -112,7 +123,7 @@ export class QuoteCollector {
 
   /** Returns `value` as one line within the field's limit, and reports a truncation. */
   private fitField(entry: Entry, fieldName: keyof typeof FIELD_LIMITS, value: string): string {
-    const line = collapseWhitespace(value);
+    const line = this.convertToLine(value);
     const maxLength = FIELD_LIMITS[fieldName];
     if (isWithinLength(line, maxLength)) return line;
     this.reportOmission(

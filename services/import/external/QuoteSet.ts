@@ -1,5 +1,7 @@
 import type { ExternalQuote } from "@/services/import/external/externalFile";
 
+const ENDING_LENGTH = 24;
+
 /** Keeps the first spelling of each name, ignoring case. */
 export function deduplicateNames(names: string[]): string[] {
   if (names.length < 2) return names;
@@ -7,8 +9,14 @@ export function deduplicateNames(names: string[]): string[] {
   return names.filter((_, index) => keys.indexOf(keys[index]) === index);
 }
 
-function getAttributionKey({ author = "", source = "" }: ExternalQuote): string {
-  return `${author}\n${source}`.toLowerCase();
+function getQuoteKey({ text, author = "", source = "" }: ExternalQuote): string {
+  return `${author}\n${source}\n`.toLowerCase() + text;
+}
+
+function getOrInsert<Value>(map: Map<string, Value>, key: string, value: Value): Value {
+  const existingValue = map.get(key);
+  if (existingValue === undefined) map.set(key, value);
+  return existingValue ?? value;
 }
 
 function mergeQuote(target: ExternalQuote, repeat: ExternalQuote): void {
@@ -24,28 +32,26 @@ function mergeQuote(target: ExternalQuote, repeat: ExternalQuote): void {
 /** Quotes that are unique by text, author and source, in order of insertion. */
 export class QuoteSet {
   readonly quotes: ExternalQuote[] = [];
-  private readonly quotesByKey = new Map<string, ExternalQuote>();
+  /** Most texts have an ending of their own, and hashing it is faster than hashing the text. */
+  private readonly firstQuotesByEnding = new Map<string, ExternalQuote>();
+  private readonly otherQuotesByKey = new Map<string, ExternalQuote>();
 
   /** Returns false if `quote` is a repeat, which is merged into the earlier quote. */
   addQuote(quote: ExternalQuote): boolean {
-    const key = this.getKey(quote);
-    const earlierQuote = this.quotesByKey.get(key);
-    if (earlierQuote) {
-      mergeQuote(earlierQuote, quote);
-      return false;
-    }
-    this.quotesByKey.set(key, quote);
-    this.quotes.push(quote);
-    return true;
+    const indexedQuote = this.indexQuote(quote);
+    if (indexedQuote === quote) this.quotes.push(quote);
+    else mergeQuote(indexedQuote, quote);
+    return indexedQuote === quote;
   }
 
-  /** The text alone is the key of its first attribution, which avoids a copy of every text. */
-  private getKey(quote: ExternalQuote): string {
-    const firstQuote = this.quotesByKey.get(quote.text);
-    if (!firstQuote) return quote.text;
-    const attributionKey = getAttributionKey(quote);
-    return attributionKey === getAttributionKey(firstQuote)
-      ? quote.text
-      : `${attributionKey}\0${quote.text}`;
+  /** Returns the earlier quote that equals `quote`, or else `quote`. */
+  private indexQuote(quote: ExternalQuote): ExternalQuote {
+    const ending = quote.text.slice(-ENDING_LENGTH);
+    const firstQuote = getOrInsert(this.firstQuotesByEnding, ending, quote);
+    if (firstQuote === quote) return quote;
+    const key = getQuoteKey(quote);
+    return key === getQuoteKey(firstQuote)
+      ? firstQuote
+      : getOrInsert(this.otherQuotesByKey, key, quote);
   }
 }

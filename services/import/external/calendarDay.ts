@@ -23,6 +23,8 @@ export interface CalendarDay {
   day: number;
 }
 
+export type DateOrderResolver = (ambiguousText: string) => DateOrder;
+
 interface CalendarDayMatch extends CalendarDay {
   /** The index in the text at which the date ends and the time can start. */
   endIndex: number;
@@ -74,8 +76,11 @@ function isAmbiguous(match: RegExpExecArray): boolean {
   return first !== second && first <= 12 && second <= 12;
 }
 
-/** Finds a valid date in `text`. Without `dateOrder`, an ambiguous date is not found. */
-export function findCalendarDay(text: string, dateOrder?: DateOrder): CalendarDayMatch | undefined {
+/** Finds a valid date in `text`. Without `resolveOrder`, an ambiguous date is not found. */
+export function findCalendarDay(
+  text: string,
+  resolveOrder?: DateOrderResolver,
+): CalendarDayMatch | undefined {
   let match = YEAR_FIRST_PATTERN.exec(text);
   if (match) return createMatch(match, match[1], match[2], match[3]);
   match = MONTH_NAME_FIRST_PATTERN.exec(text);
@@ -83,26 +88,34 @@ export function findCalendarDay(text: string, dateOrder?: DateOrder): CalendarDa
   match = MONTH_NAME_SECOND_PATTERN.exec(text);
   if (match) return createMatch(match, match[3], match[2], match[1]);
   match = YEAR_LAST_PATTERN.exec(text);
-  if (!match || (isAmbiguous(match) && !dateOrder)) return undefined;
-  return (inferOrder(match) ?? dateOrder) === "dayFirst"
+  if (!match || (isAmbiguous(match) && !resolveOrder)) return undefined;
+  const order = isAmbiguous(match) ? resolveOrder?.(text) : inferOrder(match);
+  return order === "dayFirst"
     ? createMatch(match, match[3], match[2], match[1])
     : createMatch(match, match[3], match[1], match[2]);
 }
 
-/**
- * Returns the order on which the unambiguous `dateTexts` agree, or else `chosenOrder`.
- * @throws {AmbiguousDateOrderError} if a date needs an order and neither gives one.
- */
-export function resolveDateOrder(
-  dateTexts: string[],
-  chosenOrder?: DateOrder,
-): DateOrder | undefined {
+/** Returns the order on which the unambiguous `dateTexts` agree, if they do. */
+function findCommonOrder(dateTexts: string[]): DateOrder | undefined {
   const matches = dateTexts
     .map((text) => YEAR_LAST_PATTERN.exec(text))
     .filter((match) => match !== null);
   const orders = [...new Set(matches.map(inferOrder))].filter((order) => order !== undefined);
-  if (orders.length === 1) return orders[0];
-  const ambiguousMatch = matches.find(isAmbiguous);
-  if (ambiguousMatch && !chosenOrder) throw new AmbiguousDateOrderError(ambiguousMatch.input);
-  return chosenOrder;
+  return orders.length === 1 ? orders[0] : undefined;
+}
+
+/**
+ * The resolver takes the order from a file's other dates, or else from `chosenOrder`.
+ * It throws `AmbiguousDateOrderError` if neither gives one.
+ */
+export function createDateOrderResolver(
+  listDateTexts: () => string[],
+  chosenOrder?: DateOrder,
+): DateOrderResolver {
+  let order: DateOrder | undefined;
+  return (ambiguousText) => {
+    order ??= findCommonOrder(listDateTexts()) ?? chosenOrder;
+    if (!order) throw new AmbiguousDateOrderError(ambiguousText);
+    return order;
+  };
 }

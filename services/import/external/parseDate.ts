@@ -1,11 +1,17 @@
-import type { DateOrder } from "@/services/import/external/externalFile";
 import { getWordPattern } from "@/services/import/external/locales";
-import { type CalendarDay, findCalendarDay } from "@/services/import/external/calendarDay";
+import {
+  type CalendarDay,
+  type DateOrderResolver,
+  findCalendarDay,
+} from "@/services/import/external/calendarDay";
 
 const NUMBER_PATTERN = /^\d+(?:\.\d+)?$/;
-// The form that `Date` must parse. Days above 28 are left out: engines accept "30 February".
-const ISO_TIMESTAMP_PATTERN =
-  /^\d{4}-\d\d-(?:[01]\d|2[0-8])[T ]\d\d:\d\d:\d\d(?:\.\d{3})?(?:Z|[+-]\d\d:\d\d)$/;
+// Every valid month and day except 29 February, which depends on the year.
+const MONTH_AND_DAY = "(?!02-29|02-30|(?:0[2469]|11)-31)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])";
+// As apps export a time: 2024-01-31T05:30:00.000Z, 2024-01-31 05:30:00+00:00.
+const UTC_TIMESTAMP_PATTERN = new RegExp(
+  `^[1-9]\\d{3}-${MONTH_AND_DAY}[T ](?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d(?:\\.\\d{3,})?(?:Z|\\+00:00)$`,
+);
 const TIME_PATTERN = /(\d{1,2})(?::|\.|h ?)(\d\d)(?:[:.](\d\d)(?:[.,](\d{1,3})\d*)?)?(.*)/i;
 const OFFSET_PATTERN = /([+-])(\d{1,2}):?(\d\d)?/;
 const UTC_PATTERN = /^z|utc|gmt|greenwich/i;
@@ -70,16 +76,21 @@ function parseNumericDate(value: number): Date | undefined {
   return createDate({ year: 1899, month: 12, day: 30 + Math.floor(value) }, time);
 }
 
+/** Needs no `Date`, whose formatting would be the slowest step in reading a row. */
+function normalizeUtcTimestamp(text: string): string {
+  if (text[10] === "T" && text[23] === "Z") return text;
+  const time = text[19] === "." ? text.slice(11, 23) : `${text.slice(11, 19)}.000`;
+  return `${text.slice(0, 10)}T${time}Z`;
+}
+
 /**
  * Returns `text` in `toISOString` form, or undefined if it is not a date. A time without an offset
  * is local. `new Date(text)` is avoided, because engines differ on every form but ISO.
  */
-export function parseDate(text: string, dateOrder?: DateOrder): string | undefined {
-  // `toJSON` returns null for an invalid date, where `toISOString` throws.
-  if (ISO_TIMESTAMP_PATTERN.test(text))
-    return new Date(text.replace(" ", "T")).toJSON() ?? undefined;
+export function parseDate(text: string, resolveOrder?: DateOrderResolver): string | undefined {
+  if (UTC_TIMESTAMP_PATTERN.test(text)) return normalizeUtcTimestamp(text);
   if (NUMBER_PATTERN.test(text)) return parseNumericDate(Number(text))?.toISOString();
-  const day = findCalendarDay(text, dateOrder);
+  const day = findCalendarDay(text, resolveOrder);
   const time = day && parseTime(text.slice(day.endIndex));
   return time && createDate(day, time).toISOString();
 }

@@ -15,6 +15,8 @@ const PLAIN_NUMBER_PATTERN = /^(?:\d+(?:[-–]\d+)?|[ivxlc]+)$/;
 // As spreadsheets and data tools write whole numbers: "1,340", "1 340", "12.0".
 const FORMATTED_NUMBER_PATTERN = /^(\d+(?:[,. ]\d{3})*)(?:[.,]00?)?$/;
 const HASHTAG_START_PATTERN = /(?:^|[\s,;])#+/g;
+// The text between two separators, without the whitespace around it.
+const TAG_NAME_PATTERN = /[^\s,;](?:[^,;]*[^\s,;])?/g;
 const MISSING_VALUE_PATTERN = /^(?:#?n\/a|nan|null|-|#\S+[!?])$/i;
 
 export function isTrueValue(value: string): boolean {
@@ -27,13 +29,8 @@ export function parseAuthor(value: string): string {
 
 export function parseTagNames(value: string): string[] {
   if (value === "") return [];
-  if (value.startsWith("#")) return parseTagNames(value.replace(HASHTAG_START_PATTERN, ","));
-  if (!value.includes(",") && !value.includes(";")) return [value];
-  return value
-    .replaceAll(";", ",")
-    .split(",")
-    .map((name) => name.trim())
-    .filter(Boolean);
+  const list = value.startsWith("#") ? value.replace(HASHTAG_START_PATTERN, ",") : value;
+  return list.match(TAG_NAME_PATTERN) ?? [];
 }
 
 /** Puts `prefix` before a bare number or range, and leaves a value such as "Act 3" as it is. */

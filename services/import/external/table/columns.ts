@@ -53,7 +53,8 @@ function createFieldReader(names: string[], field: Field, separator?: string): F
     names.flatMap((name, index) => (name === acceptedName ? [index] : [])),
   );
   if (indexes.length === 0) return () => "";
-  if (indexes.length === 1) return (cells) => cells[indexes[0]]?.trim() ?? "";
+  const [firstIndex] = indexes;
+  if (indexes.length === 1) return (cells) => cells[firstIndex]?.trim() ?? "";
   return (cells) => {
     const values = indexes.map((index) => cells[index]?.trim()).filter(Boolean);
     return separator ? values.join(separator) : (values[0] ?? "");

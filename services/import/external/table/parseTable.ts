@@ -1,4 +1,4 @@
-import { resolveDateOrder } from "@/services/import/external/calendarDay";
+import { createDateOrderResolver } from "@/services/import/external/calendarDay";
 import { convertHtmlToText } from "@/services/import/external/convertHtmlToText";
 import type { ParseOptions, ParseTask } from "@/services/import/external/externalFile";
 import { forEachInBatches } from "@/services/import/external/forEachInBatches";
@@ -56,8 +56,8 @@ function readEntry(cells: string[], number: number, read: FieldReaders): Entry {
 export function* parseTable(table: Table, options: ParseOptions): ParseTask {
   const { format, columnNames, rows, firstRowNumber } = table;
   const read = createFieldReaders(columnNames);
-  const dateOrder = resolveDateOrder(rows.map(read.date).filter(Boolean), options.dateOrder);
-  const collector = new QuoteCollector(format, dateOrder);
+  const resolveDateOrder = createDateOrderResolver(() => rows.map(read.date), options.dateOrder);
+  const collector = new QuoteCollector(format, resolveDateOrder);
   for (const name of table.unknownColumnNames ?? []) {
     collector.file.omissions.push({
       label: `Column “${name.trim()}”`,

@@ -65,6 +65,7 @@ function removeSpacesBeforeQuotedFields(text: string, delimiter: string): string
 }
 
 function parseRows(text: string, { delimiter, names, lineIndex }: Header): string[][] {
+  // Without `newline`, Papa Parse guesses it with a pattern that takes quadratic time on Hermes.
   const { data: rows, errors } = parse<string[]>(text, { delimiter, newline: "\n" });
   // A stray quotation mark is harmless unless its field runs on into the next line.
   const error = errors.find(

@@ -71,6 +71,12 @@ describe("QuoteCollector", () => {
     });
   });
 
+  it("distinguishes texts with the same ending", () => {
+    const [first, second] = ["One", "Two"].map((word) => `${word}${" and so on".repeat(10)}`);
+    const { quotes } = collectEntries(...[first, second, second, first].map((text) => ({ text })));
+    expect(quotes.map((quote) => quote.text)).toEqual([first, second]);
+  });
+
   it("keeps the same text once for each author", () => {
     const { quotes } = collectEntries({ author: "Ann" }, { author: "Bo" }, { author: "Bo" });
     expect(quotes.map((quote) => quote.author)).toEqual(["Ann", "Bo"]);

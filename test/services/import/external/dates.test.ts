@@ -22,6 +22,10 @@ describe("parseDate", () => {
 
   it.each([
     "2024-01-31T05:30:00Z",
+    "2024-01-31T05:30:00.000Z",
+    "2024-01-31T05:30:00.0Z",
+    "2024-01-31 05:30:00+00:00",
+    "2024-01-31 05:30:00.000999+00:00",
     "2024-01-31 11:00:00+05:30",
     "2024-01-30T21:30:00-0800",
     "2024-01-31 00:30",
@@ -34,8 +38,18 @@ describe("parseDate", () => {
     expect(parseDate(text)).toBe("2024-01-31T05:30:00.000Z");
   });
 
+  it("reads a UTC timestamp on every day of a leap year", () => {
+    const timestamps = Array.from({ length: 366 }, (_, index) =>
+      new Date(Date.UTC(2024, 0, index + 1, 23, 59, 59, 250)).toISOString(),
+    );
+    expect(timestamps.map((text) => parseDate(text))).toEqual(timestamps);
+  });
+
   it.each([
     "2023-02-29",
+    "2023-02-29T05:30:00Z",
+    "2024-04-31T05:30:00Z",
+    "2024-01-31T05:60:00Z",
     "2024-13-01",
     "2024-00-10",
     "2024-01-31 25:00",
