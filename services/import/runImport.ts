@@ -3,7 +3,8 @@ import { isBackupFile } from "./backup/parseBackupFile";
 import { planBackupImport } from "./backup/planBackupImport";
 import { planExternalImport } from "./externalMerge/planExternalImport";
 import type { ImportPreview, ImportSummary } from "./importResults";
-import { type ProgressListener, saveInStages, scaleProgress } from "./progress";
+import { type ProgressListener, scaleProgress } from "./progress";
+import { saveInStages } from "./stages";
 
 const PLANNING_FRACTION = 0.6;
 

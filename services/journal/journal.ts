@@ -1,6 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { RECORD_TYPES } from "@/constants/recordTypes";
 import { splitIntoBatches } from "@/services/splitIntoBatches";
-import { getBucketIndex, parseBucket, serializeBucket } from "@/services/storage/buckets";
+import {
+  getBucketIndex,
+  groupByBucket,
+  parseBucket,
+  serializeBucket,
+} from "@/services/storage/buckets";
 import { BUCKET_KEYS } from "@/services/storage/storageKeys";
 import { createTaskQueue } from "@/services/taskQueue";
 import type { JournalRecord, RecordType, StoredRecord } from "@/types/records";
@@ -122,21 +128,26 @@ function planBucketUpdates(
   buckets: StoredRecord[][],
   records: JournalRecords,
 ): BucketUpdate[] {
-  const changesByBucket = new Map<number, Map<string, RecordChange>>();
-  for (const current of storedRecords) {
-    const { type, data } = current;
-    const bucketIndex = getBucketIndex(data.id);
-    const changesByKey = changesByBucket.get(bucketIndex) ?? new Map<string, RecordChange>();
-    changesByKey.set(type + data.id, { previous: records.getStored(type, data.id), current });
-    changesByBucket.set(bucketIndex, changesByKey);
-  }
-
-  return Array.from(changesByBucket, ([bucketIndex, changesByKey]) => {
-    const changes = Array.from(changesByKey.values());
-    const replacedRecords = new Set(changes.map(({ previous }) => previous));
+  const changes = listLastVersions(storedRecords).map((current) => ({
+    previous: records.getStored(current.type, current.data.id),
+    current,
+  }));
+  return groupByBucket(changes, ({ current }) => current.data.id).map((bucketChanges) => {
+    const bucketIndex = getBucketIndex(bucketChanges[0].current.data.id);
+    const replacedRecords = new Set(bucketChanges.map(({ previous }) => previous));
     const bucket = buckets[bucketIndex]
       .filter((record) => !replacedRecords.has(record))
-      .concat(changes.map(({ current }) => current));
-    return { bucketIndex, bucket, changes };
+      .concat(bucketChanges.map(({ current }) => current));
+    return { bucketIndex, bucket, changes: bucketChanges };
+  });
+}
+
+function listLastVersions(storedRecords: StoredRecord[]): StoredRecord[] {
+  return RECORD_TYPES.flatMap((type) => {
+    const recordsById = new Map<string, StoredRecord>();
+    storedRecords.forEach((record) => {
+      if (record.type === type) recordsById.set(record.data.id, record);
+    });
+    return [...recordsById.values()];
   });
 }

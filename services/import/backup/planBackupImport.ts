@@ -8,6 +8,7 @@ import { formatRecordLabel, SKIP_REASONS } from "../entryReports";
 import type { EntryReport } from "../external/externalFile";
 import { createInitialSummary, type ImportPlan, type ImportSummary } from "../importResults";
 import type { ProgressListener } from "../progress";
+import { createQuoteStages } from "../stages";
 import type { BackupFile } from "./readBackupRecords";
 import { type Resolution, resolveInterpretation, resolveRecord } from "./resolveRecord";
 import { resolveTags } from "./resolveTags";
@@ -67,8 +68,11 @@ export async function planBackupImport(
   }
 
   const tagRecords = changedRecords.filter(({ type }) => type === "tag");
-  const childRecords = changedRecords.filter(({ data }) => "quoteId" in data);
-  return { stages: [tagRecords, conflictRecords, quoteRecords, childRecords], summary };
+  const childRecords = changedRecords.filter(
+    (record) => record.type === "reflection" || record.type === "interpretation",
+  );
+  const stages = [tagRecords, conflictRecords, ...createQuoteStages(quoteRecords, childRecords)];
+  return { stages, summary };
 }
 
 function remapTagIds(quote: Quote, tagResolutions: Map<string, Resolution>): Quote {

@@ -2,11 +2,12 @@ import { deriveId } from "@/services/journal/deriveId";
 import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { getTagKey } from "@/services/journal/tagGroups";
 import { EPOCH_TIMESTAMP } from "@/services/journal/timestamps";
+import { memoizeByText } from "@/services/memoizeByText";
 import type { Quote, Tag } from "@/types/records";
 
 /** Maps a file's tag names to the journal's tags, or to new tags with derived ids. */
 export class TagResolver {
-  private readonly idsByName = new Map<string, string>();
+  private readonly getId = memoizeByText((name) => this.resolveId(name));
   private readonly newTagsById = new Map<string, Tag>();
 
   constructor(
@@ -15,8 +16,8 @@ export class TagResolver {
   ) {}
 
   resolveIds(names: string[]): string[] {
-    const ids = names.map((name) => this.idsByName.get(name) ?? this.resolveId(name));
-    return ids.filter((id, index) => ids.indexOf(id) === index);
+    const ids = names.map(this.getId);
+    return ids.length < 2 ? ids : ids.filter((id, index) => ids.indexOf(id) === index);
   }
 
   /** Returns the tags that `quotes` use and the journal lacks. */
@@ -30,7 +31,6 @@ export class TagResolver {
     if (!this.records.getStored("tag", id) && !this.newTagsById.has(id)) {
       this.newTagsById.set(id, { id, name, createdAt: this.createdAt, updatedAt: EPOCH_TIMESTAMP });
     }
-    this.idsByName.set(name, id);
     return id;
   }
 

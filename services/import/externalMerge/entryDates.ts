@@ -25,11 +25,11 @@ export function findStartTime(
 ): number {
   const startTimes: number[] = [];
   let index = 0;
-  for (const [contentId, entry] of entriesByContentId) {
+  entriesByContentId.forEach((entry, contentId) => {
     const quote = entry.createdAt ? undefined : records.getLiveQuote(contentId);
     if (quote) startTimes.push(Date.parse(quote.createdAt) + index);
     index++;
-  }
+  });
   const [startTime, ...otherTimes] = startTimes.filter(
     (time) => Math.abs(now.getTime() - time) < millisecondsInDay,
   );

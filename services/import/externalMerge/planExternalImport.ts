@@ -2,6 +2,8 @@ import type { JournalWriter } from "@/services/journal/journal";
 import type { JournalRecords } from "@/services/journal/JournalRecords";
 import { wrapRecords } from "@/services/journal/recordVersions";
 import { EPOCH_TIMESTAMP } from "@/services/journal/timestamps";
+import { memoizeByText } from "@/services/memoizeByText";
+import { getContentKey } from "@/services/text/contentKey";
 import { visitInBatches } from "@/services/visitInBatches";
 import type { Quote, Reflection } from "@/types/records";
 import { formatRecordLabel, SKIP_REASONS } from "../entryReports";
@@ -9,6 +11,7 @@ import type { ExternalFile, ExternalQuote } from "../external/externalFile";
 import { createInitialSummary, type ImportPlan } from "../importResults";
 import { createNoteReflections } from "../noteReflections";
 import { type ProgressListener, scaleProgress } from "../progress";
+import { createQuoteStages } from "../stages";
 import { deriveContentId } from "./contentId";
 import { findStartTime, getCreatedAt } from "./entryDates";
 import { addContentId, mergeEntry } from "./mergeEntry";
@@ -25,6 +28,7 @@ export async function planExternalImport(
   const matcher = new QuoteMatcher(file.format, entries);
   const nowTimestamp = now.toISOString();
   const tagResolver = new TagResolver(records, nowTimestamp);
+  const getNameKey = memoizeByText(getContentKey);
   const changedQuotes = new Map<string, Quote>();
   const newReflections: Reflection[] = [];
 
@@ -33,7 +37,7 @@ export async function planExternalImport(
   }
 
   function indexEntry(entry: ExternalQuote): void {
-    const contentId = deriveContentId(entry);
+    const contentId = deriveContentId(entry, getNameKey);
     const previous = entries.get(contentId);
     if (previous) reportSkipped(entry, SKIP_REASONS.repeated);
     entries.set(contentId, previous ? combineEntries(previous, entry) : entry);
@@ -60,9 +64,11 @@ export async function planExternalImport(
   await visitInBatches(file.quotes, indexEntry, scaleProgress(onProgress, 0, 0.6));
   await visitInBatches(records.listStored("quote"), ({ data }) => matcher.addStoredQuote(data));
   const startTime = findStartTime(records, entries, now);
+  const contentIds = [...entries.keys()];
   await visitInBatches(
-    [...entries],
-    ([contentId, entry], index) => {
+    [...entries.values()],
+    (entry, index) => {
+      const contentId = contentIds[index];
       const match = matcher.matchEntry(contentId, entry);
       if (match) return planStoredQuote(changedQuotes.get(match.id) ?? match, contentId, entry);
       const createdAt = getCreatedAt(entry, index, startTime, nowTimestamp);
@@ -77,8 +83,7 @@ export async function planExternalImport(
   return {
     stages: [
       wrapRecords("tag", tags),
-      wrapRecords("quote", quotes),
-      wrapRecords("reflection", newReflections),
+      ...createQuoteStages(wrapRecords("quote", quotes), wrapRecords("reflection", newReflections)),
     ],
     summary: {
       ...summary,

@@ -60,4 +60,21 @@ describe.each(["spreadsheet", "export"])("an interrupted %s import", (format) =>
     await importText(relaunchedJournal, text);
     expect(listContent(relaunchedJournal)).toEqual(listContent(expected.journal));
   });
+
+  it.each([1, 2, 3, 4, 5, 6])(
+    "stores no note without its quote, after %i writes",
+    async (writeCount) => {
+      const csv = "Quote,Note\nOne,A\nTwo,\nThree,B\nFour,\nFive,C";
+      const source = await createTestJournal();
+      await importText(source.journal, csv);
+      const text = format === "export" ? await exportText(source.journal) : csv;
+
+      const { journal, storage, services } = await createTestJournal();
+      storage.remainingWriteCount = writeCount;
+      await expect(importText(journal, text)).rejects.toThrow("remainingWriteCount");
+
+      const { records } = await loadJournal(services);
+      expect(records.listVisibleQuotes()).toEqual(records.listLiveQuotes());
+    },
+  );
 });
