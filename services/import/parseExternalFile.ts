@@ -5,7 +5,10 @@ import type {
 } from "@/services/import/external/externalFile";
 import { parseKindleFile } from "@/services/import/external/kindle/parseKindleFile";
 import { isKindleText } from "@/services/import/external/kindle/records";
-import { normalizeFileText } from "@/services/import/external/normalizeFileText";
+import {
+  normalizeFileText,
+  REPLACEMENT_CHARACTER,
+} from "@/services/import/external/normalizeFileText";
 import { parseTable } from "@/services/import/external/table/parseTable";
 import { readDelimitedTable } from "@/services/import/external/table/readDelimitedTable";
 import { isJsonText, readJsonTable } from "@/services/import/external/table/readJsonTable";
@@ -13,11 +16,12 @@ import { createThrottledYield } from "@/services/yieldToEventLoop";
 
 function* createParseTask(fileText: string, options: ParseOptions): ParseTask {
   const text = normalizeFileText(fileText);
+  const hasGarbledText = text.includes(REPLACEMENT_CHARACTER);
   yield 0;
   // Kindle is tested first, because a book title can start with a bracket.
-  if (isKindleText(text)) return yield* parseKindleFile(text);
+  if (isKindleText(text)) return yield* parseKindleFile(text, hasGarbledText);
   const table = isJsonText(text) ? readJsonTable(text) : readDelimitedTable(text);
-  return yield* parseTable(table, options);
+  return yield* parseTable(table, hasGarbledText, options);
 }
 
 /**

@@ -4,7 +4,7 @@ import { RAW_DATA_FORMAT } from "@/services/storage/rawData";
 import { tryParseJson } from "@/services/text/tryParseJson";
 import type { RecordType } from "@/types/records";
 import type { ExternalFile } from "../external/externalFile";
-import { normalizeFileText } from "../external/normalizeFileText";
+import { createEncodingError, REPLACEMENT_CHARACTER } from "../external/normalizeFileText";
 import { isJsonObject, type JsonObject } from "../external/table/jsonValues";
 import { ImportFileError } from "../ImportFileError";
 import type { ProgressListener } from "../progress";
@@ -33,8 +33,7 @@ export async function parseBackupFile(
   const json = parseJsonObject(text.slice(jsonStart, text.lastIndexOf("}") + 1));
   if (json?.format === RAW_DATA_FORMAT) return readRawDataFile(json, onProgress);
 
-  // Called for its encoding check. The normalized text would alter the user's characters.
-  normalizeFileText(text);
+  if (text.includes(REPLACEMENT_CHARACTER)) throw createEncodingError();
   if (json?.format !== EXPORT_FORMAT) {
     throw new ImportFileError(
       "This Keepline file is incomplete or its JSON is broken. Export it again or, if you " +

@@ -8,21 +8,25 @@ import {
 } from "@/constants/limits";
 import { SKIP_REASONS } from "@/services/import/entryReports";
 import type { DateOrderResolver } from "@/services/import/external/calendarDay";
+import { createQuoteCleaner } from "@/services/import/external/cleanQuote";
 import type {
   EntryReport,
   ExternalFile,
   ExternalFormat,
   ExternalQuote,
 } from "@/services/import/external/externalFile";
+import { REPLACEMENT_CHARACTER } from "@/services/import/external/normalizeFileText";
 import { parseDate } from "@/services/import/external/parseDate";
 import { deduplicateNames, QuoteSet } from "@/services/import/external/QuoteSet";
 import { memoizeByText } from "@/services/memoizeByText";
 import { isWithinLength, truncateCodePoints } from "@/services/text/codePoints";
+import { createExcerpt } from "@/services/text/createExcerpt";
 import { formatNumber } from "@/services/text/formatCount";
 import { collapseWhitespace } from "@/services/text/normalizeText";
 import { splitText } from "@/services/text/splitText";
 
 const MAX_LABEL_SOURCE_LENGTH = 60;
+const MAX_EXCERPT_WIDTH = 80;
 const FIELD_LIMITS = {
   author: MAX_AUTHOR_LENGTH,
   source: MAX_SOURCE_LENGTH,
@@ -45,6 +49,12 @@ export interface Entry extends Omit<ExternalQuote, "createdAt"> {
   number: number;
 }
 
+interface CollectorOptions {
+  /** Whether the file holds a `REPLACEMENT_CHARACTER`. Entries are checked only then. */
+  hasGarbledText?: boolean;
+  resolveDateOrder?: DateOrderResolver;
+}
+
 type ReportedEntry = Pick<Entry, "number"> & Partial<Pick<Entry, "source" | "reflectionBodies">>;
 
 function isLongNote(note: string): boolean {
@@ -57,16 +67,30 @@ function splitNote(note: string): string[] {
     .filter(Boolean);
 }
 
+function isGarbled({
+  text,
+  author,
+  source,
+  sourceLocation,
+  tagNames,
+  reflectionBodies,
+}: Entry): boolean {
+  const values = [text, author, source, sourceLocation, ...tagNames, ...reflectionBodies];
+  return values.some((value) => value?.includes(REPLACEMENT_CHARACTER));
+}
+
 /** Builds the result for every format: applies the limits, merges repeats and keeps the reports. */
 export class QuoteCollector {
   readonly file: ExternalFile;
-  private readonly resolveDateOrder?: DateOrderResolver;
+  private readonly options: CollectorOptions;
+  private readonly cleanQuote: (quote: ExternalQuote) => ExternalQuote;
   private readonly quoteSet = new QuoteSet();
   /** Also lets all quotes share one string for each author, source and tag. */
   private readonly convertToLine = memoizeByText(collapseWhitespace);
 
-  constructor(format: ExternalFormat, resolveDateOrder?: DateOrderResolver) {
-    this.resolveDateOrder = resolveDateOrder;
+  constructor(format: ExternalFormat, options: CollectorOptions = {}) {
+    this.options = options;
+    this.cleanQuote = createQuoteCleaner(format);
     this.file = { format, quotes: this.quoteSet.quotes, skipped: [], invalid: [], omissions: [] };
   }
 
@@ -75,7 +99,15 @@ export class QuoteCollector {
       this.reportInvalid(entry, `Longer than ${formatNumber(MAX_QUOTE_LENGTH)} characters.`);
       return;
     }
-    const isNew = this.quoteSet.addQuote(this.createQuote(entry));
+    if (this.options.hasGarbledText && isGarbled(entry)) {
+      const excerpt = createExcerpt(entry.text, MAX_EXCERPT_WIDTH);
+      this.reportInvalid(
+        entry,
+        `The entry “${excerpt}” has unreadable characters. If you edited the file, save it as UTF-8.`,
+      );
+      return;
+    }
+    const isNew = this.quoteSet.addQuote(this.cleanQuote(this.createQuote(entry)));
     if (!isNew) {
       const { number, source } = entry;
       this.reportSkipped({ number, source }, SKIP_REASONS.repeated);
@@ -114,7 +146,7 @@ export class QuoteCollector {
   }
 
   private readDate(entry: Entry): string | undefined {
-    const date = parseDate(entry.dateText, this.resolveDateOrder);
+    const date = parseDate(entry.dateText, this.options.resolveDateOrder);
     if (!date) {
       this.reportOmission(entry, `Imported without its date: “${entry.dateText}” is unreadable.`);
     }

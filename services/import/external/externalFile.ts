@@ -10,11 +10,19 @@ export interface ParseOptions {
   dateOrder?: DateOrder;
 }
 
-/** Every string is trimmed, non-empty and within its limit in constants/limits.ts. */
-export interface ExternalQuote {
+export interface QuoteContent {
   text: string;
   author?: string;
   source?: string;
+}
+
+/** Every string is trimmed, non-empty and within its limit in constants/limits.ts. */
+export interface ExternalQuote extends QuoteContent {
+  /**
+   * The content before markup or placeholders were removed, if any were. The id is derived from
+   * it, so that a change to those rules never makes an imported quote look new.
+   */
+  originalContent?: QuoteContent;
   sourceLocation?: string;
   /** In `toISOString` form. Absent where the file has no date. */
   createdAt?: string;

@@ -12,7 +12,8 @@ const MONTH_AND_DAY = "(?!02-29|02-30|(?:0[2469]|11)-31)(?:0[1-9]|1[0-2])-(?:0[1
 const UTC_TIMESTAMP_PATTERN = new RegExp(
   `^[1-9]\\d{3}-${MONTH_AND_DAY}[T ](?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d(?:\\.\\d{3,})?(?:Z|\\+00:00)$`,
 );
-const TIME_PATTERN = /(\d{1,2})(?::|\.|h ?)(\d\d)(?:[:.](\d\d)(?:[.,](\d{1,3})\d*)?)?(.*)/i;
+const TIME_PATTERN =
+  /(\d{1,2})(?::|\.|h ?)(\d\d)(?:(?::|\.|min ?)(\d\d)(?:[.,](\d{1,3})\d*)?)?(.*)/i;
 const OFFSET_PATTERN = /([+-])(\d{1,2}):?(\d\d)?/;
 const UTC_PATTERN = /^z|utc|gmt|greenwich/i;
 const MERIDIEM_PATTERN = new RegExp(

@@ -2,19 +2,20 @@ import { isDeletionMarker } from "@/services/journal/deletionMarker";
 import { getContentKey } from "@/services/text/contentKey";
 import type { Quote } from "@/types/records";
 import type { ExternalFormat, ExternalQuote } from "../external/externalFile";
+import { isSamePassage, type Passage, type Range } from "../external/passage";
 
 // A shorter text can be a different quote when its author or source differs.
 const MIN_DISTINCTIVE_LENGTH = 40;
 const RESIZABLE_FORMATS: ExternalFormat[] = ["kindle", "readwise", "koreader"];
 const RANGE_PATTERN = /^(\D*)(\d+)(?:-(\d+))?$/;
 
-interface Passage {
-  textKey: string;
+/** `text` is a content key. */
+interface KeyedPassage extends Passage {
   /** `unit` is the whole location where it has no number, as in "p. vii". */
-  range?: { unit: string; start: number; end: number };
+  range?: Range & { unit: string };
 }
 
-interface Candidate extends Passage {
+interface Candidate extends KeyedPassage {
   quote: Quote;
   isMatched: boolean;
 }
@@ -39,7 +40,7 @@ export class QuoteMatcher {
     if (contentIds.length > 0 || isDeletionMarker(quote)) return;
 
     const candidate = { ...createPassage(quote), quote, isMatched: false };
-    appendCandidate(this.candidatesByText, candidate.textKey, candidate);
+    appendCandidate(this.candidatesByText, candidate.text, candidate);
     const isImported = quote.editIds.includes(quote.id);
     if (isImported && quote.source && RESIZABLE_FORMATS.includes(this.format)) {
       appendCandidate(this.highlightsBySource, getContentKey(quote.source), candidate);
@@ -54,7 +55,7 @@ export class QuoteMatcher {
     const passage = createPassage(entry);
     const candidate =
       this.candidatesByText
-        .get(passage.textKey)
+        .get(passage.text)
         ?.find((other) => !other.isMatched && isSameQuote(entry, other.quote)) ??
       this.highlightsBySource
         .get(getContentKey(entry.source))
@@ -70,12 +71,12 @@ function appendCandidate(index: Map<string, Candidate[]>, key: string, candidate
   else index.set(key, [candidate]);
 }
 
-function createPassage({ text, sourceLocation }: Quote | ExternalQuote): Passage {
+function createPassage({ text, sourceLocation }: Quote | ExternalQuote): KeyedPassage {
   const textKey = getContentKey(text.normalize("NFC"));
-  if (!sourceLocation) return { textKey };
+  if (!sourceLocation) return { text: textKey };
   const [, unit = sourceLocation, start = 0, end = start] =
     RANGE_PATTERN.exec(sourceLocation) ?? [];
-  return { textKey, range: { unit, start: Number(start), end: Number(end) } };
+  return { text: textKey, range: { unit, start: Number(start), end: Number(end) } };
 }
 
 /** `entry` and `quote` have the same text. */
@@ -87,10 +88,11 @@ function isSameQuote(entry: ExternalQuote, quote: Quote): boolean {
   );
 }
 
-function isResized({ textKey, range }: Passage, other: Passage): boolean {
-  if (!range || range.unit !== other.range?.unit) return false;
-  const isOverlapping = range.start <= other.range.end && other.range.start <= range.end;
-  return isOverlapping && isEitherContained(textKey, other.textKey);
+function isResized(passage: KeyedPassage, stored: KeyedPassage): boolean {
+  const { range } = passage;
+  if (!range || range.unit !== stored.range?.unit) return false;
+  const isOverlapping = range.start <= stored.range.end && stored.range.start <= range.end;
+  return isOverlapping && isSamePassage(stored, passage);
 }
 
 function isEitherContained(left: string, right: string): boolean {

@@ -38,10 +38,15 @@ function getResizeChanges(stored: Quote, entry: ResolvedEntry): Partial<Quote> {
       : createdAt > stored.createdAt;
   if (!isLater || getLastEditId(stored) === contentId) return {};
 
-  const isUnedited = getLastEditId(stored) === deriveContentId(stored);
-  if (!isUnedited || getContentKey(text) === getContentKey(stored.text)) return {};
+  if (!isUnedited(stored, entry) || getContentKey(text) === getContentKey(stored.text)) return {};
   const editIds = [...stored.editIds.filter((id) => id !== contentId), contentId];
   return { text, sourceLocation, createdAt, editIds };
+}
+
+function isUnedited(stored: Quote, { originalContent }: ResolvedEntry): boolean {
+  // The id of a quote whose placeholder author or source was removed still depends on them.
+  const contents = originalContent ? [stored, { ...originalContent, text: stored.text }] : [stored];
+  return contents.some((content) => deriveContentId(content) === getLastEditId(stored));
 }
 
 /** Returns the attribution, star and tags that the file has and `stored` lacks. */

@@ -37,7 +37,7 @@ export async function planExternalImport(
   }
 
   function indexEntry(entry: ExternalQuote): void {
-    const contentId = deriveContentId(entry, getNameKey);
+    const contentId = deriveContentId(entry.originalContent ?? entry, getNameKey);
     const previous = entries.get(contentId);
     if (previous) reportSkipped(entry, SKIP_REASONS.repeated);
     entries.set(contentId, previous ? combineEntries(previous, entry) : entry);

@@ -239,6 +239,23 @@ describe("a highlight that was resized after an import", () => {
     expect(listTexts(journal)).toEqual(["Simplify, simplify."]);
   });
 
+  it("replaces the earlier text in a document whose author is a placeholder", async () => {
+    const files = [firstFile, extendedFile].map((text) =>
+      text.replaceAll("Henry David Thoreau", "1854"),
+    );
+    const { journal } = await createImportedJournal(...files);
+    expect(listTexts(journal)).toEqual(["Simplify, simplify."]);
+  });
+
+  it("is not assumed from one word that the earlier text contains", async () => {
+    const text = "Our life is frittered away by detail.";
+    const { journal } = await createImportedJournal(
+      createClipping(text, "10-14", 1),
+      createClipping("is", "14-14", 8),
+    );
+    expect(listTexts(journal)).toContain(text);
+  });
+
   it("follows a resize back to the first text", async () => {
     const shortenedFile = extendedFile + createClipping("Simplify", "10-10", 15);
     const { journal } = await createImportedJournal(firstFile, extendedFile, shortenedFile);

@@ -23,6 +23,26 @@ describe("parseExternalFile", () => {
   });
 });
 
+describe("a UTF-8 file with an unreadable character in one entry", () => {
+  const READABLE_TEXT = "Все счастливые семьи похожи друг на друга.";
+  const METADATA = "- Your Highlight on Location 1-2 | Added on Friday, 1 January 2021 9:00:00";
+
+  it.each([
+    ["text", `quote\n${READABLE_TEXT}\nArti\uFFFDcial`],
+    ["author", `quote,author\n${READABLE_TEXT},\nOne.,Ren\uFFFDe`],
+    ["note", JSON.stringify([{ quote: READABLE_TEXT }, { quote: "One.", note: "\uFFFD" }])],
+    [
+      "Kindle title",
+      `Anna\n${METADATA}\n\n${READABLE_TEXT}\n==========\n\uFFFD\n${METADATA}\n\nOne.`,
+    ],
+  ])("reports only the entry whose %s has it", (_, fileText) => {
+    expect(parseExternalFile(fileText)).toMatchObject({
+      quotes: [{ text: READABLE_TEXT }],
+      invalid: [{ reason: expect.stringMatching(/unreadable characters.*UTF-8/) }],
+    });
+  });
+});
+
 describe("parseExternalFileAsync", () => {
   it("returns the result of the synchronous parser", async () => {
     expect(await parseExternalFileAsync(LARGE_FILE)).toEqual(parseExternalFile(LARGE_FILE));

@@ -1,14 +1,11 @@
 import type { ParseTask } from "@/services/import/external/externalFile";
 import { forEachInBatches } from "@/services/import/external/forEachInBatches";
+import { attachNote } from "@/services/import/external/kindle/attachNote";
 import { HighlightIndex } from "@/services/import/external/kindle/HighlightIndex";
 import { type Clipping, parseClipping } from "@/services/import/external/kindle/parseClipping";
 import { readRecord, splitRecords } from "@/services/import/external/kindle/records";
+import { isSamePassage } from "@/services/import/external/passage";
 import { QuoteCollector } from "@/services/import/external/QuoteCollector";
-
-/** Overlap alone proves nothing, because neighboring sentences often share a location. */
-function isSamePassage({ text: first }: Clipping, { text: second }: Clipping): boolean {
-  return first !== "" && second !== "" && (first.includes(second) || second.includes(first));
-}
 
 /** Kindle appends a record when a highlight is resized, and leaves the earlier one in the file. */
 function indexHighlight(highlight: Clipping, index: HighlightIndex): void {
@@ -20,30 +17,6 @@ function indexHighlight(highlight: Clipping, index: HighlightIndex): void {
     else earlier.replacement = highlight;
   }
   index.addHighlight(highlight);
-}
-
-/** Prefers a highlight that ends at the note, then one saved with it, then the nearest record. */
-function findNoteHighlight(note: Clipping, index: HighlightIndex): Clipping | undefined {
-  const getScore = ({ range, dateText }: Clipping): number =>
-    (range?.end === note.range?.end ? 2 : 0) + (dateText === note.dateText ? 1 : 0);
-  const getDistance = ({ number }: Clipping): number => Math.abs(number - note.number);
-  let [highlight] = index
-    .findOverlapping(note)
-    .sort((a, b) => getScore(b) - getScore(a) || getDistance(a) - getDistance(b));
-  while (highlight?.replacement) highlight = highlight.replacement;
-  return highlight;
-}
-
-function attachNote(note: Clipping, index: HighlightIndex, collector: QuoteCollector): void {
-  const highlight = findNoteHighlight(note, index);
-  if (highlight?.text) {
-    // Kindle also appends a record when a note is extended.
-    const otherNotes = highlight.reflectionBodies.filter((body) => !note.text.startsWith(body));
-    highlight.reflectionBodies = [...otherNotes, note.text];
-  } else {
-    const reason = "A note whose highlighted text is not in the file.";
-    collector.reportInvalid({ ...note, reflectionBodies: [note.text] }, reason);
-  }
 }
 
 function getSkipReason(clipping: Clipping): string | undefined {
@@ -73,8 +46,8 @@ function collectClipping(clipping: Clipping, collector: QuoteCollector): void {
   }
 }
 
-export function* parseKindleFile(text: string): ParseTask {
-  const collector = new QuoteCollector("kindle");
+export function* parseKindleFile(text: string, hasGarbledText: boolean): ParseTask {
+  const collector = new QuoteCollector("kindle", { hasGarbledText });
   const index = new HighlightIndex();
   const clippings: Clipping[] = [];
 

@@ -1,4 +1,5 @@
 import { getWordPattern } from "@/services/import/external/locales";
+import type { Range } from "@/services/import/external/passage";
 
 const KINDS = ["highlight", "note", "bookmark", "article"] as const;
 const KIND_PATTERNS = KINDS.map((kind) => ({
@@ -11,15 +12,12 @@ const ANY_RANGE_PATTERN = new RegExp(`\\d${RANGE_SEPARATOR}\\d`);
 const PAGE_RANGE = `\\b(\\d+|[ivxlcdm]+)(?:${RANGE_SEPARATOR}(\\d+|[ivxlcdm]+))?\\b`;
 const PREFIXED_PAGE_PATTERN = new RegExp(`${getWordPattern("pagePrefix")}\\s${PAGE_RANGE}`);
 const SUFFIXED_PAGE_PATTERN = new RegExp(`${PAGE_RANGE}\\s?${getWordPattern("pageSuffix")}`);
+// Some old devices group digits: "1.003".
+const LOCATION_NUMBER = "(\\d+(?:[.,]\\d{3})*)";
+const DIGIT_SEPARATOR_PATTERN = /[.,]/g;
 const LOCATION_PATTERN = new RegExp(
-  `${getWordPattern("location")}[\\s#:]*(\\d+)(?:${RANGE_SEPARATOR}(\\d+))?`,
+  `${getWordPattern("location")}[\\s#:]*${LOCATION_NUMBER}(?:${RANGE_SEPARATOR}${LOCATION_NUMBER})?`,
 );
-
-/** Both ends are inclusive. */
-interface Range {
-  start: number;
-  end: number;
-}
 
 export interface Metadata {
   /** Undefined in a language that `LOCALES` lacks. */
@@ -31,10 +29,12 @@ export interface Metadata {
 }
 
 function parseRange(startText: string, endText = startText): Range | undefined {
+  const startDigits = startText.replace(DIGIT_SEPARATOR_PATTERN, "");
+  const endDigits = endText.replace(DIGIT_SEPARATOR_PATTERN, "");
   // Old devices omit the leading digits that both ends share: "1134-37".
-  const sharedDigits = startText.slice(0, Math.max(0, startText.length - endText.length));
-  const start = Number(startText);
-  const end = Number(sharedDigits + endText);
+  const sharedDigits = startDigits.slice(0, Math.max(0, startDigits.length - endDigits.length));
+  const start = Number(startDigits);
+  const end = Number(sharedDigits + endDigits);
   return Number.isNaN(start + end) ? undefined : { start, end: Math.max(start, end) };
 }
 

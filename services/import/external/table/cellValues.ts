@@ -17,10 +17,15 @@ const FORMATTED_NUMBER_PATTERN = /^(\d+(?:[,. ]\d{3})*)(?:[.,]00?)?$/;
 const HASHTAG_START_PATTERN = /(?:^|[\s,;])#+/g;
 // The text between two separators, without the whitespace around it.
 const TAG_NAME_PATTERN = /[^\s,;](?:[^,;]*[^\s,;])?/g;
-const MISSING_VALUE_PATTERN = /^(?:#?n\/a|nan|null|-|#\S+[!?])$/i;
+// As data tools and spreadsheets write an empty value. Case matters: "Nan" is a name.
+const MISSING_VALUE_PATTERN = /^(?:#?[Nn]\/[Aa]|NaN|nan|NULL|null|-|#[A-Z/0]+[!?])$/;
 
 export function isTrueValue(value: string): boolean {
   return value !== "" && TRUE_VALUES.has(value.toLowerCase());
+}
+
+export function isMissingValue(value: string): boolean {
+  return MISSING_VALUE_PATTERN.test(value);
 }
 
 export function parseAuthor(value: string): string {
@@ -36,7 +41,7 @@ export function parseTagNames(value: string): string[] {
 /** Puts `prefix` before a bare number or range, and leaves a value such as "Act 3" as it is. */
 export function formatPosition(prefix: "p." | "loc.", value: string): string {
   if (PLAIN_NUMBER_PATTERN.test(value)) return `${prefix} ${value}`;
-  if (MISSING_VALUE_PATTERN.test(value)) return "";
+  if (isMissingValue(value)) return "";
   const match = FORMATTED_NUMBER_PATTERN.exec(value.normalize("NFKC"));
   return match ? `${prefix} ${match[1].replace(/\D/g, "")}` : value;
 }

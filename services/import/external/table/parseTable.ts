@@ -13,12 +13,11 @@ import { createFieldReaders, type FieldReaders } from "@/services/import/externa
 import { HeadingQueue } from "@/services/import/external/table/HeadingQueue";
 import { applyReadwiseRules } from "@/services/import/external/table/readwise";
 import type { Table } from "@/services/import/external/table/table";
+import { listTableOmissions } from "@/services/import/external/table/tableOmissions";
 
 const TOTALS_PATTERN = /^(?:grand )?totals?:?$/i;
 const EXTRA_CELLS_REASON =
   "Has more cells than there are columns. Put quotation marks around text that contains the separator.";
-const UNKNOWN_COLUMN_REASON =
-  "Not read. To import it, name it Author, Source, Page, Tags, Note, Favorite or Date.";
 
 function isBlank(cells: string[]): boolean {
   return cells.every((cell) => cell.trim() === "");
@@ -53,17 +52,15 @@ function readEntry(cells: string[], number: number, read: FieldReaders): Entry {
   };
 }
 
-export function* parseTable(table: Table, options: ParseOptions): ParseTask {
+export function* parseTable(
+  table: Table,
+  hasGarbledText: boolean,
+  options: ParseOptions,
+): ParseTask {
   const { format, columnNames, rows, firstRowNumber } = table;
   const read = createFieldReaders(columnNames);
   const resolveDateOrder = createDateOrderResolver(() => rows.map(read.date), options.dateOrder);
-  const collector = new QuoteCollector(format, resolveDateOrder);
-  for (const name of table.unknownColumnNames ?? []) {
-    collector.file.omissions.push({
-      label: `Column “${name.trim()}”`,
-      reason: UNKNOWN_COLUMN_REASON,
-    });
-  }
+  const collector = new QuoteCollector(format, { hasGarbledText, resolveDateOrder });
   const headings = new HeadingQueue(collector);
   // A blank row is layout in a spreadsheet, but in JSON it stands for an unrecognized item.
   const isJson = format === "jsonList" || format === "koreader";
@@ -90,5 +87,6 @@ export function* parseTable(table: Table, options: ParseOptions): ParseTask {
     }
   });
   headings.flushHeadings();
-  return collector.file;
+  const { file } = collector;
+  return { ...file, omissions: listTableOmissions(table, file.quotes).concat(file.omissions) };
 }

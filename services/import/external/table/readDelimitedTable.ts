@@ -37,7 +37,7 @@ function createMissingHeaderError(candidates: Header[]): ImportFileError {
   });
   return new ImportFileError(
     isTable
-      ? "This file has no quote column. In its first row, name the column of quotes “Quote” and try again."
+      ? "This file has no quote column. Add a first row of column names if it has none, name the column of quotes “Quote”, and try again."
       : "Keepline doesn’t recognize this file’s format. Choose an export from Keepline, Kindle, " +
           "Readwise, Goodreads or KOReader, or a CSV file with a column named “Quote”.",
   );

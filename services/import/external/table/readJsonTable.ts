@@ -42,11 +42,17 @@ function isQuoteList([key, value]: [string, unknown]): boolean {
   return isKnownColumn(key) ? isColumnOf("text", key) : value.some(isQuoteObject);
 }
 
+function findQuoteLists(value: unknown): [key: string, list: unknown][] {
+  return isJsonObject(value) && !isQuoteObject(value)
+    ? Object.entries(value).filter(isQuoteList)
+    : [];
+}
+
 /** Returns the quotes in `value`. Those of `{ author, quotes: [...] }` inherit its other keys. */
 function listItems(value: unknown): JsonObject[] {
   if (typeof value === "string") return [{ text: value }];
   if (!isJsonObject(value)) return [{}];
-  const lists = isQuoteObject(value) ? [] : Object.entries(value).filter(isQuoteList);
+  const lists = findQuoteLists(value);
   if (lists.length === 0) return [value];
   const { author, book, source } = value;
   // Without an author, a title names the list rather than a book.
@@ -71,7 +77,15 @@ function readListTable(documents: unknown[]): Table {
   const rows = items.map((item) =>
     columnNames.map((name, index) => convertToCell(item[name], separators[index])),
   );
-  return { format: "jsonList", columnNames, unknownColumnNames, rows, firstRowNumber: 1 };
+  const listNames = findQuoteLists(documents[0]).map(([key]) => key);
+  return {
+    format: "jsonList",
+    columnNames,
+    unknownColumnNames,
+    listNames,
+    rows,
+    firstRowNumber: 1,
+  };
 }
 
 export function readJsonTable(text: string): Table {

@@ -38,6 +38,12 @@ describe("parseDate", () => {
     expect(parseDate(text)).toBe("2024-01-31T05:30:00.000Z");
   });
 
+  it("reads seconds that follow a unit of minutes", () => {
+    expect(parseDate("31 de janeiro de 2024 07h30min15s GMT+02:00")).toBe(
+      "2024-01-31T05:30:15.000Z",
+    );
+  });
+
   it("reads a UTC timestamp on every day of a leap year", () => {
     const timestamps = Array.from({ length: 366 }, (_, index) =>
       new Date(Date.UTC(2024, 0, index + 1, 23, 59, 59, 250)).toISOString(),

@@ -86,6 +86,11 @@ describe("JSON lists", () => {
     ]);
   });
 
+  it("reports the names of several lists as not read", () => {
+    const { omissions } = parseJson({ Emma: [{ quote: "One." }], Walden: [{ quote: "Two." }] });
+    expect(omissions).toMatchObject([{ label: "List names, such as “Emma”" }]);
+  });
+
   it("reports an item without text", () => {
     expect(parseJson([{ quote: "One." }, null]).invalid).toEqual([
       { label: "Entry 2", reason: "Has no quote text." },

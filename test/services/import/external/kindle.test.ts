@@ -17,6 +17,10 @@ function createNote(location: number, body: string, titleLine?: string) {
   return createRecord(`- Your Note on Location ${location} | ${DATE}`, body, titleLine);
 }
 
+function createTimedRecord(description: string, time: string, body: string) {
+  return createRecord(`- Your ${description} | Added on Friday, 1 January 2021 ${time}`, body);
+}
+
 function parseRecords(...records: string[]) {
   return parseExternalFile(records.join(""));
 }
@@ -40,6 +44,7 @@ describe("Kindle metadata", () => {
     ["loc. 96-98", "- Tu subrayado en la posición 96-98 | Añadido el lunes, 8 de marzo de 2021 22:52:00"],
     ["p. 7", "- Votre surlignement sur la page 7 | emplacement 96-98 | Ajouté le lundi 8 mars 2021 22:52:00"],
     ["p. 7-8", "- Seu destaque na página 7-8 | Adicionado: segunda-feira, 8 de março de 2021 22:52:00"],
+    ["loc. 998-1011", "- Destaque Pos. 998 a 1.011  | Data de adição: terça-feira, 9 de março de 2021 05h52min00s GMT+02:00"],
     ["p. 7", "- La tua evidenziazione a pagina 7 | Aggiunto in data lunedì 8 marzo 2021 22:52:00"],
     ["loc. 96-98", "- Je highlight op locatie 96 t/m 98 | Toegevoegd op maandag 8 maart 2021 22:52:00"],
     ["loc. 96-98", "– Ваш выделенный отрывок в месте 96–98 | Добавлено: понедельник, 8 марта 2021 г. в 22:52:00"],
@@ -69,6 +74,7 @@ describe("parseTitleLine", () => {
     ["Emma (Vintage) (Jane Austen (ed.))", "Emma (Vintage)", "Jane Austen (ed.)"],
     ["Emma", "Emma", ""],
     ["Emma (Unknown)", "Emma", ""],
+    ["Emma (Desconhecido(a))", "Emma", ""],
     ["Tales (Lamb, Charles;Lamb, Mary;)", "Tales", "Charles Lamb, Mary Lamb"],
     ["Tales (Le Guin, Ursula K.)", "Tales", "Ursula K. Le Guin"],
     ["Tales (Charles Lamb, Mary Lamb)", "Tales", "Charles Lamb, Mary Lamb"],
@@ -86,6 +92,12 @@ describe("Kindle records", () => {
 
   it("detects a file whose first title looks like JSON", () => {
     expect(parseRecords(createHighlight("1-2", "One.", "[1] Emma")).format).toBe("kindle");
+  });
+
+  it("does not take a year in a file name as the author", () => {
+    expect(parseRecords(createHighlight("1-2", "One.", "Lectures (2010)")).quotes).toMatchObject([
+      { source: "Lectures", author: undefined },
+    ]);
   });
 
   it("reads a record without a title", () => {
@@ -145,6 +157,26 @@ describe("resized Kindle highlights", () => {
     expect(parseTexts(createHighlight("1-2", "One."), record)).toHaveLength(2);
   });
 
+  it.each([
+    ["is inside it", "It", "Wait. It is late.", "9-9"],
+    ["also begins it", "It", "It is late.", "9-9"],
+    ["also ends it", "late.", "It is late.", "1-1"],
+  ])("keeps a highlight when a neighboring word that %s is highlighted", (_, word, text, range) => {
+    expect(parseTexts(createHighlight("1-9", text), createHighlight(range, word))).toEqual([
+      text,
+      word,
+    ]);
+  });
+
+  it("keeps the latest text of a highlight that was shortened at both ends", () => {
+    const excerpt = "The second sentence stays.";
+    const texts = parseTexts(
+      createHighlight("1-9", `One. ${excerpt} Three.`),
+      createHighlight("4-5", excerpt),
+    );
+    expect(texts).toEqual([excerpt]);
+  });
+
   it("prefers the full text to a later one that the clipping limit truncated", () => {
     const texts = parseTexts(
       createHighlight("1-2", "One two."),
@@ -175,6 +207,34 @@ describe("Kindle notes", () => {
       createRecord(`- Your Highlight on page 7 | ${DATE}`, "Two."),
     );
     expect(notes).toEqual([[], ["Yes"]]);
+  });
+
+  it("prefers a highlight saved in the note's second to one that ends at the note", () => {
+    const notes = parseNotes(
+      createTimedRecord("Highlight on Location 1-2", "9:00:05", "One."),
+      createTimedRecord("Note on Location 2", "9:00:30", "Yes"),
+      createTimedRecord("Highlight on Location 2-3", "9:00:30", "Two."),
+    );
+    expect(notes).toEqual([[], ["Yes"]]);
+  });
+
+  it("prefers the highlight that ends at the note when times have no seconds", () => {
+    const notes = parseNotes(
+      createTimedRecord("Highlight on Location 1-2", "9:00", "One."),
+      createTimedRecord("Note on Location 2", "9:01", "Yes"),
+      createTimedRecord("Highlight on Location 2-3", "9:01", "Two."),
+    );
+    expect(notes).toEqual([["Yes"], []]);
+  });
+
+  it("prefers an earlier highlight on the page to one made after the note", () => {
+    const notes = parseNotes(
+      createTimedRecord("Highlight on page 7", "9:00:05", "One."),
+      createTimedRecord("Note on page 7", "9:00:30", "Yes"),
+      createTimedRecord("Note on page 7", "9:00:45", "No"),
+      createTimedRecord("Highlight on page 7", "9:01:30", "Two."),
+    );
+    expect(notes).toEqual([["Yes", "No"], []]);
   });
 
   it("moves a note to the resized highlight", () => {

@@ -91,3 +91,35 @@ describe("Readwise CSV", () => {
     expect(quotes[0].sourceLocation).toBe(expectedLocation);
   });
 });
+
+describe("Markdown in a Readwise highlight", () => {
+  const IMAGE = "![](https://example.com/pond.jpg)";
+
+  it.each([
+    ["**Live** *deliberately*, ***now***.", "Live deliberately, now."],
+    ["First. __Then **this** part.__ Last.", "First. Then this part. Last."],
+    ["See [the **pond**](https://example.com/Pond_(water)).", "See the pond."],
+    [`One.\n\n${IMAGE}\n\nTwo.\n\n${IMAGE}`, "One.\n\nTwo."],
+  ])("is converted to text in %j", (markdown, text) => {
+    expect(parseRows({ Highlight: markdown }).quotes).toMatchObject([{ text }]);
+  });
+
+  it.each([
+    "A footnote.* Another.*",
+    "2 * 3 * 4 is 2*3*4",
+    "Oh, d**n and d**n.",
+    "Define __init__ with *args and **kwargs.",
+    "Fill in ____ and ____.",
+    "He [sic](who else?) left.",
+    IMAGE,
+  ])("leaves %j as it is", (text) => {
+    expect(parseRows({ Highlight: text })).toMatchObject({ quotes: [{ text }], omissions: [] });
+  });
+
+  it("reports the removed pictures once", () => {
+    const { omissions } = parseRows({ Highlight: `One. ${IMAGE}` }, { Highlight: `Two. ${IMAGE}` });
+    expect(omissions).toEqual([
+      { label: "Pictures in 2 highlights", reason: "Only the text is imported." },
+    ]);
+  });
+});

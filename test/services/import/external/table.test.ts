@@ -58,6 +58,7 @@ describe("delimited tables", () => {
     ["quotation marks in unquoted TSV", 'quote\tauthor\n"No," she said.\tAnn\n', '"No," she said.'],
     ["unescaped quotation marks", 'quote,author\n"Say "no" often.",Ann\n', 'Say "no" often.'],
     ["a line like Kindle metadata", "quote\n- One | 2", "- One | 2"],
+    ["Markdown", "quote\nBe **bold**.", "Be **bold**."],
     ["HTML", "quote\nUse <b> &amp; <i>.", "Use <b> &amp; <i>."],
   ])("keeps %s", (_, fileText, expectedText) => {
     expect(parseExternalFile(fileText).quotes).toMatchObject([{ text: expectedText }]);
@@ -73,6 +74,21 @@ describe("delimited tables", () => {
     expect(parseExternalFile(`quote;page\nOne.;${page}`).quotes[0].sourceLocation).toBe(
       expectedLocation,
     );
+  });
+
+  it.each(["N/A", "#N/A", "null", "NaN", "-", "#REF!"])(
+    "reads the placeholder %s as no author or source",
+    (value) => {
+      expect(parseExternalFile(`quote,author,book\nOne.,${value},${value}`).quotes).toMatchObject([
+        { author: undefined, source: undefined },
+      ]);
+    },
+  );
+
+  it("keeps names that resemble placeholders", () => {
+    expect(parseExternalFile("quote,author,book\nOne.,Nan,1984").quotes).toMatchObject([
+      { author: "Nan", source: "1984" },
+    ]);
   });
 
   it("joins several note columns", () => {
