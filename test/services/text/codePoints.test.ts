@@ -11,3 +11,7 @@ it("rejects text one code point over maxLength", () => {
 it("truncates between surrogate pairs", () => {
   expect(truncateCodePoints("a🌱🌱", 2)).toBe("a🌱");
 });
+
+it("truncates a text of surrogate pairs only", () => {
+  expect(truncateCodePoints("🌱🌱🌱", 2)).toBe("🌱🌱");
+});

@@ -12,6 +12,7 @@ import { ImportFileError } from "@/services/import/ImportFileError";
 
 const DELIMITERS = [",", ";", "\t"];
 const MAX_HEADER_LINE_COUNT = 50;
+const MAX_HEADER_LENGTH = 10_000;
 const MAX_HEADER_COLUMN_COUNT = 500;
 
 interface Header {
@@ -48,7 +49,7 @@ function findHeader(lines: string[]): Header {
     DELIMITERS.map((delimiter) => ({
       lineIndex,
       delimiter,
-      names: line.split(delimiter, MAX_HEADER_COLUMN_COUNT),
+      names: line.slice(0, MAX_HEADER_LENGTH).split(delimiter, MAX_HEADER_COLUMN_COUNT),
     })),
   );
   const [header] = candidates
