@@ -2,7 +2,7 @@ import uFuzzy from "@leeoniya/ufuzzy";
 import { splitIntoBatches } from "@/services/splitIntoBatches";
 import { normalizeText } from "@/services/text/normalizeText";
 import { splitWords, WORD_CHARACTERS } from "@/services/text/splitWords";
-import { yieldToEventLoop } from "@/services/yieldToEventLoop";
+import { createThrottledYield } from "@/services/yieldToEventLoop";
 
 const MAX_CLOSE_MATCHES = 30;
 const BATCH_SIZE = 500;
@@ -23,6 +23,17 @@ const fuzzyMatcher = new uFuzzy({
   }),
 });
 
+/**
+ * One typo leaves the letters either before or after the middle one of `word` intact. Testing that
+ * first spares most texts the matcher's pattern, which is slow on Hermes.
+ */
+function createPrefilter(word: string): (searchText: string) => boolean {
+  const middleIndex = Math.floor(word.length / 2);
+  const prefix = word.slice(0, middleIndex);
+  const suffix = word.slice(middleIndex + 1);
+  return (searchText) => searchText.includes(prefix) || searchText.includes(suffix);
+}
+
 /** Returns the indexes of the first `searchTexts` that hold every word of `query`, or nearly. */
 export async function findCloseMatchIndexes(
   searchTexts: string[],
@@ -33,11 +44,15 @@ export async function findCloseMatchIndexes(
   const words = [...new Set(splitWords(normalizeText(query)))].sort((a, b) => b.length - a.length);
   if (words.length === 0) return [];
 
+  const prefilters = words.map(createPrefilter);
+  const yieldIfDue = createThrottledYield();
   const matchIndexes: number[] = [];
   for (const batch of splitIntoBatches([...searchTexts.keys()], BATCH_SIZE)) {
-    await yieldToEventLoop();
+    await yieldIfDue();
     if (signal.aborted || matchIndexes.length >= MAX_CLOSE_MATCHES) break;
-    let indexes = batch;
+    let indexes = batch.filter((index) =>
+      prefilters.every((canMatch) => canMatch(searchTexts[index])),
+    );
     for (const word of words) {
       if (indexes.length > 0) indexes = fuzzyMatcher.filter(searchTexts, word, indexes) ?? [];
     }

@@ -52,6 +52,13 @@ it.each([
   expect(await countCloseMatches([text], searchText)).toBe(0);
 });
 
+it.each(["nohting", "notihng"])(
+  "matches a transposition at the middle of a word, in %s",
+  async (searchText) => {
+    expect(await countCloseMatches([TEXT], searchText)).toBe(1);
+  },
+);
+
 it("applies the filters", async () => {
   const filters = { ...NO_FILTERS, isFavoritesOnly: true };
   expect(await countCloseMatches([TEXT], "graet", { filters })).toBe(0);
