@@ -24,6 +24,8 @@ interface QuoteEmbedderOptions {
 export class QuoteEmbedder {
   /** True while so many quotes lack a vector that a ranking by embedding would be misleading. */
   hasBacklog = true;
+  /** False until the first pass, which finds the quotes without a vector by itself. */
+  isTrackingQuotes = false;
 
   private readonly enqueueTask = createTaskQueue();
   private readonly revisionsByLanguage = new Map<string, number>();
@@ -77,6 +79,7 @@ export class QuoteEmbedder {
 
   private async loadVectors(): Promise<void> {
     const { records, vectorIndex } = this.options;
+    this.isTrackingQuotes = true;
     await vectorIndex.loadVectors(records);
     this.isLoaded = true;
     // An interrupted change of revision leaves two in storage. The higher one is current.

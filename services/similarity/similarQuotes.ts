@@ -49,9 +49,11 @@ export function createSimilarQuotes(options: SimilarQuotesOptions): SimilarQuote
   });
 
   journal.changeStore.subscribe(({ changes }) => {
-    const quoteIds = changes.filter(isQuoteTextChange).map(({ current }) => current.data.id);
-    if (quoteIds.length === 0) return;
-    embedder.invalidateQuotes(quoteIds);
+    if (!changes.some(isQuoteTextChange)) return;
+    if (embedder.isTrackingQuotes) {
+      const textChanges = changes.filter(isQuoteTextChange);
+      embedder.invalidateQuotes(textChanges.map(({ current }) => current.data.id));
+    }
     invalidateRankings();
   });
 

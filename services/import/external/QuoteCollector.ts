@@ -8,7 +8,7 @@ import {
 } from "@/constants/limits";
 import { SKIP_REASONS } from "@/services/import/entryReports";
 import type { DateOrderResolver } from "@/services/import/external/calendarDay";
-import { createQuoteCleaner } from "@/services/import/external/cleanQuote";
+import { cleanQuote } from "@/services/import/external/cleanQuote";
 import type {
   EntryReport,
   ExternalFile,
@@ -83,14 +83,12 @@ function isGarbled({
 export class QuoteCollector {
   readonly file: ExternalFile;
   private readonly options: CollectorOptions;
-  private readonly cleanQuote: (quote: ExternalQuote) => ExternalQuote;
   private readonly quoteSet = new QuoteSet();
   /** Also lets all quotes share one string for each author, source and tag. */
   private readonly convertToLine = memoizeByText(collapseWhitespace);
 
   constructor(format: ExternalFormat, options: CollectorOptions = {}) {
     this.options = options;
-    this.cleanQuote = createQuoteCleaner(format);
     this.file = { format, quotes: this.quoteSet.quotes, skipped: [], invalid: [], omissions: [] };
   }
 
@@ -107,7 +105,7 @@ export class QuoteCollector {
       );
       return;
     }
-    const isNew = this.quoteSet.addQuote(this.cleanQuote(this.createQuote(entry)));
+    const isNew = this.quoteSet.addQuote(cleanQuote(this.createQuote(entry), this.file.format));
     if (!isNew) {
       const { number, source } = entry;
       this.reportSkipped({ number, source }, SKIP_REASONS.repeated);

@@ -29,6 +29,7 @@ export async function planExternalImport(
   const nowTimestamp = now.toISOString();
   const tagResolver = new TagResolver(records, nowTimestamp);
   const getNameKey = memoizeByText(getContentKey);
+  const newQuotes: Quote[] = [];
   const changedQuotes = new Map<string, Quote>();
   const newReflections: Reflection[] = [];
 
@@ -44,7 +45,7 @@ export async function planExternalImport(
   }
 
   function planNewQuote(quote: Quote, entry: ExternalQuote): void {
-    changedQuotes.set(quote.id, quote);
+    newQuotes.push(quote);
     newReflections.push(...listNewReflections(records, quote, entry));
     summary.addedCount++;
   }
@@ -78,7 +79,7 @@ export async function planExternalImport(
     scaleProgress(onProgress, 0.6, 1),
   );
 
-  const quotes = [...changedQuotes.values()];
+  const quotes = newQuotes.concat([...changedQuotes.values()]);
   const tags = tagResolver.listNewTags(quotes);
   return {
     stages: [

@@ -19,13 +19,14 @@ const HASHTAG_START_PATTERN = /(?:^|[\s,;])#+/g;
 const TAG_NAME_PATTERN = /[^\s,;](?:[^,;]*[^\s,;])?/g;
 // As data tools and spreadsheets write an empty value. Case matters: "Nan" is a name.
 const MISSING_VALUE_PATTERN = /^(?:#?[Nn]\/[Aa]|NaN|nan|NULL|null|-|#[A-Z/0]+[!?])$/;
+const MAX_MISSING_VALUE_LENGTH = "#VALUE!".length;
 
 export function isTrueValue(value: string): boolean {
   return value !== "" && TRUE_VALUES.has(value.toLowerCase());
 }
 
 export function isMissingValue(value: string): boolean {
-  return MISSING_VALUE_PATTERN.test(value);
+  return value.length <= MAX_MISSING_VALUE_LENGTH && MISSING_VALUE_PATTERN.test(value);
 }
 
 export function parseAuthor(value: string): string {
@@ -35,6 +36,7 @@ export function parseAuthor(value: string): string {
 export function parseTagNames(value: string): string[] {
   if (value === "") return [];
   const list = value.startsWith("#") ? value.replace(HASHTAG_START_PATTERN, ",") : value;
+  if (!list.includes(",") && !list.includes(";")) return [list];
   return list.match(TAG_NAME_PATTERN) ?? [];
 }
 
