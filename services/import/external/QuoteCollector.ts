@@ -18,6 +18,7 @@ import type {
 import { REPLACEMENT_CHARACTER } from "@/services/import/external/normalizeFileText";
 import { parseDate } from "@/services/import/external/parseDate";
 import { deduplicateNames, QuoteSet } from "@/services/import/external/QuoteSet";
+import { getTagKey } from "@/services/journal/tagGroups";
 import { memoizeByText } from "@/services/memoizeByText";
 import { isWithinLength, truncateCodePoints } from "@/services/text/codePoints";
 import { createExcerpt } from "@/services/text/createExcerpt";
@@ -86,6 +87,7 @@ export class QuoteCollector {
   private readonly quoteSet = new QuoteSet();
   /** Also lets all quotes share one string for each author, source and tag. */
   private readonly convertToLine = memoizeByText(collapseWhitespace);
+  private readonly getTagKey = memoizeByText(getTagKey);
 
   constructor(format: ExternalFormat, options: CollectorOptions = {}) {
     this.options = options;
@@ -140,7 +142,8 @@ export class QuoteCollector {
   }
 
   private fitTagNames(entry: Entry): string[] {
-    return deduplicateNames(entry.tagNames.map((name) => this.fitField(entry, "tag", name)));
+    const names = entry.tagNames.map((name) => this.fitField(entry, "tag", name));
+    return deduplicateNames(names, this.getTagKey);
   }
 
   private readDate(entry: Entry): string | undefined {

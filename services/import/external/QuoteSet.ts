@@ -1,11 +1,10 @@
 import type { ExternalQuote } from "@/services/import/external/externalFile";
+import { getTagKey } from "@/services/journal/tagGroups";
 
-const ENDING_LENGTH = 24;
-
-/** Keeps the first spelling of each name, ignoring case. */
-export function deduplicateNames(names: string[]): string[] {
+/** Keeps the first spelling of each name, ignoring case. `getKey` can be memoized. */
+export function deduplicateNames(names: string[], getKey = getTagKey): string[] {
   if (names.length < 2) return names;
-  const keys = names.map((name) => name.toLowerCase());
+  const keys = names.map(getKey);
   return names.filter((_, index) => keys.indexOf(keys[index]) === index);
 }
 
@@ -13,7 +12,18 @@ function getQuoteKey({ text, author = "", source = "" }: ExternalQuote): string 
   return `${author}\n${source}\n`.toLowerCase() + text;
 }
 
-function getOrInsert<Value>(map: Map<string, Value>, key: string, value: Value): Value {
+/** Combines the length and three characters of `text`, which is faster than hashing all of it. */
+function calculateFingerprint(text: string): number {
+  const { length } = text;
+  return (
+    (length << 16) ^
+    (text.charCodeAt(length >> 2) << 10) ^
+    (text.charCodeAt(length >> 1) << 5) ^
+    text.charCodeAt(length - 2)
+  );
+}
+
+function getOrInsert<Key, Value>(map: Map<Key, Value>, key: Key, value: Value): Value {
   const existingValue = map.get(key);
   if (existingValue === undefined) map.set(key, value);
   return existingValue ?? value;
@@ -32,8 +42,8 @@ function mergeQuote(target: ExternalQuote, repeat: ExternalQuote): void {
 /** Quotes that are unique by text, author and source, in order of insertion. */
 export class QuoteSet {
   readonly quotes: ExternalQuote[] = [];
-  /** Most texts have an ending of their own, and hashing it is faster than hashing the text. */
-  private readonly firstQuotesByEnding = new Map<string, ExternalQuote>();
+  private readonly firstQuotesByFingerprint = new Map<number, ExternalQuote>();
+  /** The few quotes whose fingerprint an earlier quote has. */
   private readonly otherQuotesByKey = new Map<string, ExternalQuote>();
 
   /** Returns false if `quote` is a repeat, which is merged into the earlier quote. */
@@ -46,8 +56,8 @@ export class QuoteSet {
 
   /** Returns the earlier quote that equals `quote`, or else `quote`. */
   private indexQuote(quote: ExternalQuote): ExternalQuote {
-    const ending = quote.text.slice(-ENDING_LENGTH);
-    const firstQuote = getOrInsert(this.firstQuotesByEnding, ending, quote);
+    const fingerprint = calculateFingerprint(quote.text);
+    const firstQuote = getOrInsert(this.firstQuotesByFingerprint, fingerprint, quote);
     if (firstQuote === quote) return quote;
     const key = getQuoteKey(quote);
     return key === getQuoteKey(firstQuote)

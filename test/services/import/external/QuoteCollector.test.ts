@@ -71,7 +71,7 @@ describe("QuoteCollector", () => {
     });
   });
 
-  it("distinguishes texts with the same ending", () => {
+  it("distinguishes texts that differ only at the start", () => {
     const [first, second] = ["One", "Two"].map((word) => `${word}${" and so on".repeat(10)}`);
     const { quotes } = collectEntries(...[first, second, second, first].map((text) => ({ text })));
     expect(quotes.map((quote) => quote.text)).toEqual([first, second]);
