@@ -1,28 +1,52 @@
+import { MAX_SOURCE_LENGTH } from "@/constants/limits";
 import { convertMarkdownToText } from "@/services/import/external/convertMarkdownToText";
-import type { ExternalFormat, ExternalQuote } from "@/services/import/external/externalFile";
+import type {
+  ExternalFormat,
+  ExternalQuote,
+  QuoteContent,
+} from "@/services/import/external/externalFile";
+import { isUnknownAuthor } from "@/services/import/external/locales";
 import { isMissingValue } from "@/services/import/external/table/cellValues";
+import { isWithinLength } from "@/services/text/codePoints";
 
 // An e-reader takes the last parentheses of a file name as the author: "Notes (2010)", "Notes (1)".
 const NUMBER_PATTERN = /^\d+$/;
+// As in "Desconhecido(a)".
+const GENDER_SUFFIX = "(a)";
+// "Nan" and "Null" are names.
+const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]+$/;
 
-function isPlaceholderAuthor(author: string, format: ExternalFormat): boolean {
-  const isEReader = format === "kindle" || format === "koreader";
-  return isMissingValue(author) || (isEReader && NUMBER_PATTERN.test(author));
+function isPlaceholder(name: string | undefined): boolean {
+  return name !== undefined && isMissingValue(name) && !CAPITALIZED_WORD_PATTERN.test(name);
+}
+
+function correctEReaderAuthor({
+  author = "",
+  source = "",
+}: QuoteContent): Partial<QuoteContent> | undefined {
+  if (author.endsWith(GENDER_SUFFIX) && isUnknownAuthor(author.replace(GENDER_SUFFIX, ""))) {
+    return { author: undefined };
+  }
+  if (!NUMBER_PATTERN.test(author)) return undefined;
+  const title = `${source} (${author})`.trimStart();
+  return isWithinLength(title, MAX_SOURCE_LENGTH)
+    ? { author: undefined, source: title }
+    : undefined;
 }
 
 /** Returns `quote` without the markup and the placeholders of a file in `format`. */
 export function cleanQuote(quote: ExternalQuote, format: ExternalFormat): ExternalQuote {
   const { text, author, source } = quote;
-  // A highlight that is only an image keeps its address, because it has no other text.
-  const plainText = format === "readwise" ? convertMarkdownToText(text) || text : text;
-  const isAuthorMissing = author !== undefined && isPlaceholderAuthor(author, format);
-  const isSourceMissing = source !== undefined && isMissingValue(source);
-  if (plainText === text && !isAuthorMissing && !isSourceMissing) return quote;
-  return {
-    ...quote,
-    text: plainText,
-    author: isAuthorMissing ? undefined : author,
-    source: isSourceMissing ? undefined : source,
-    originalContent: { text, author, source },
-  };
+  let changes: Partial<QuoteContent> | undefined;
+
+  if (format === "readwise") {
+    // A highlight that is only an image stays as it is, because it has no other text.
+    const plainText = convertMarkdownToText(text) || text;
+    if (plainText !== text) changes = { text: plainText };
+  } else if (format === "kindle" || format === "koreader") {
+    changes = correctEReaderAuthor(quote);
+  }
+  if (isPlaceholder(author)) changes = { ...changes, author: undefined };
+  if (isPlaceholder(source)) changes = { ...changes, source: undefined };
+  return changes ? { ...quote, ...changes, originalContent: { text, author, source } } : quote;
 }

@@ -59,7 +59,7 @@ export const LOCALES: Record<string, Locale> = {
     pagePrefix: ["página"], location: ["posição", "pos."], rangeSeparator: ["a"],
     months: ["janeiro", "fevereiro", "março", "abril", "maio", "junho", "julho", "agosto",
       "setembro", "outubro", "novembro", "dezembro"],
-    unknownAuthor: ["desconhecido", "desconhecido(a)"], clippingLimit: ["limite de recortes"],
+    unknownAuthor: ["desconhecido"], clippingLimit: ["limite de recortes"],
   },
   italian: {
     highlight: ["evidenziazione"], note: ["nota"], bookmark: ["segnalibro"],
@@ -100,7 +100,7 @@ export const LOCALES: Record<string, Locale> = {
 /** Returns the source of a regular expression that matches `field`'s words in any language. */
 export function getWordPattern(field: keyof Locale): string {
   const words = Object.values(LOCALES).flatMap((locale) => locale[field] ?? []);
-  return `(?:${[...new Set(words)].join("|").replace(/[.()]/g, "\\$&")})`;
+  return `(?:${[...new Set(words)].join("|").replaceAll(".", "\\.")})`;
 }
 
 const UNKNOWN_AUTHOR_PATTERN = new RegExp(`^${getWordPattern("unknownAuthor")}$`, "i");

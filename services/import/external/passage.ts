@@ -1,3 +1,5 @@
+import { getContentKey } from "@/services/text/contentKey";
+
 // A shorter text, such as a word selected by accident, can occur in a highlight by chance.
 const MIN_EXCERPT_LENGTH = 20;
 
@@ -25,8 +27,9 @@ export function hasSameBoundary(first: Passage, second: Passage, boundary: keyof
 export function isSamePassage(earlier: Passage, later: Passage): boolean {
   if (earlier.text === "" || later.text === "") return false;
   if (later.text.includes(earlier.text)) return true;
-  if (later.text.length >= MIN_EXCERPT_LENGTH) return earlier.text.includes(later.text);
+  if (!earlier.text.includes(later.text)) return false;
   return (
+    getContentKey(later.text).length >= MIN_EXCERPT_LENGTH ||
     (earlier.text.startsWith(later.text) && hasSameBoundary(earlier, later, "start")) ||
     (earlier.text.endsWith(later.text) && hasSameBoundary(earlier, later, "end"))
   );

@@ -1,8 +1,11 @@
+import { getLastEditId } from "@/services/journal/conflictReflection";
 import { isDeletionMarker } from "@/services/journal/deletionMarker";
 import { getContentKey } from "@/services/text/contentKey";
 import type { Quote } from "@/types/records";
+import { convertMarkdownToText } from "../external/convertMarkdownToText";
 import type { ExternalFormat, ExternalQuote } from "../external/externalFile";
 import { isSamePassage, type Passage, type Range } from "../external/passage";
+import { deriveContentId } from "./contentId";
 
 // A shorter text can be a different quote when its author or source differs.
 const MIN_DISTINCTIVE_LENGTH = 40;
@@ -23,6 +26,8 @@ interface Candidate extends KeyedPassage {
 /** Finds the stored quote, live or deleted, that an entry of a file stands for. */
 export class QuoteMatcher {
   private readonly quotesByContentId = new Map<string, Quote>();
+  /** Imported quotes whose text was edited or erased, so that only an id can find them. */
+  private readonly changedImportsById = new Map<string, Quote>();
   private readonly candidatesByText = new Map<string, Candidate[]>();
   private readonly highlightsBySource = new Map<string, Candidate[]>();
 
@@ -37,11 +42,20 @@ export class QuoteMatcher {
     for (const id of contentIds) {
       if (id === quote.id || !this.quotesByContentId.has(id)) this.quotesByContentId.set(id, quote);
     }
-    if (contentIds.length > 0 || isDeletionMarker(quote)) return;
+    if (contentIds.length > 0) return;
 
-    const candidate = { ...createPassage(quote), quote, isMatched: false };
-    appendCandidate(this.candidatesByText, candidate.text, candidate);
     const isImported = quote.editIds.includes(quote.id);
+    const hasOtherText = isDeletionMarker(quote) || getLastEditId(quote) !== quote.id;
+    if (isImported && hasOtherText) this.changedImportsById.set(quote.id, quote);
+    if (isDeletionMarker(quote)) return;
+
+    const text = this.format === "readwise" ? convertMarkdownToText(quote.text) : quote.text;
+    const candidate = {
+      ...createPassage(text || quote.text, quote.sourceLocation),
+      quote,
+      isMatched: false,
+    };
+    appendCandidate(this.candidatesByText, candidate.text, candidate);
     if (isImported && quote.source && RESIZABLE_FORMATS.includes(this.format)) {
       appendCandidate(this.highlightsBySource, getContentKey(quote.source), candidate);
     }
@@ -49,10 +63,16 @@ export class QuoteMatcher {
 
   /** A quote that no content id identifies is matched to one entry at most. */
   matchEntry(contentId: string, entry: ExternalQuote): Quote | undefined {
-    const quote = this.quotesByContentId.get(contentId);
-    if (quote || this.candidatesByText.size === 0) return quote;
+    return (
+      this.quotesByContentId.get(contentId) ??
+      this.matchByText(entry) ??
+      this.matchWithoutAuthor(entry)
+    );
+  }
 
-    const passage = createPassage(entry);
+  private matchByText(entry: ExternalQuote): Quote | undefined {
+    if (this.candidatesByText.size === 0) return undefined;
+    const passage = createPassage(entry.text, entry.sourceLocation);
     const candidate =
       this.candidatesByText
         .get(passage.text)
@@ -63,6 +83,16 @@ export class QuoteMatcher {
     if (candidate) candidate.isMatched = true;
     return candidate?.quote;
   }
+
+  /** Finds a quote that was imported before its author column was recognized, and has changed. */
+  private matchWithoutAuthor(entry: ExternalQuote): Quote | undefined {
+    if (this.changedImportsById.size === 0 || !entry.author) return undefined;
+    const { text, source } = entry.originalContent ?? entry;
+    const id = deriveContentId({ text, source });
+    const quote = this.changedImportsById.get(id);
+    this.changedImportsById.delete(id);
+    return quote;
+  }
 }
 
 function appendCandidate(index: Map<string, Candidate[]>, key: string, candidate: Candidate): void {
@@ -71,7 +101,7 @@ function appendCandidate(index: Map<string, Candidate[]>, key: string, candidate
   else index.set(key, [candidate]);
 }
 
-function createPassage({ text, sourceLocation }: Quote | ExternalQuote): KeyedPassage {
+function createPassage(text: string, sourceLocation: string | undefined): KeyedPassage {
   const textKey = getContentKey(text.normalize("NFC"));
   if (!sourceLocation) return { text: textKey };
   const [, unit = sourceLocation, start = 0, end = start] =

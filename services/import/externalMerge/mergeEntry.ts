@@ -1,9 +1,10 @@
 import { getLastEditId } from "@/services/journal/conflictReflection";
+import { isDerivedId } from "@/services/journal/deriveId";
 import { applyChanges } from "@/services/journal/recordVersions";
 import { getContentKey } from "@/services/text/contentKey";
 import type { Quote } from "@/types/records";
 import type { ExternalQuote } from "../external/externalFile";
-import { deriveContentId } from "./contentId";
+import { deriveContentId, listEditIds } from "./contentId";
 
 // As `now`, the epoch advances `updatedAt` by 1 ms only, so the user's changes win on any device.
 const EPOCH = new Date(0);
@@ -38,15 +39,15 @@ function getResizeChanges(stored: Quote, entry: ResolvedEntry): Partial<Quote> {
       : createdAt > stored.createdAt;
   if (!isLater || getLastEditId(stored) === contentId) return {};
 
-  if (!isUnedited(stored, entry) || getContentKey(text) === getContentKey(stored.text)) return {};
-  const editIds = [...stored.editIds.filter((id) => id !== contentId), contentId];
+  if (!isUnedited(stored) || getContentKey(text) === getContentKey(stored.text)) return {};
+  const entryIds = listEditIds(entry, contentId);
+  const editIds = stored.editIds.filter((id) => !entryIds.includes(id)).concat(entryIds);
   return { text, sourceLocation, createdAt, editIds };
 }
 
-function isUnedited(stored: Quote, { originalContent }: ResolvedEntry): boolean {
-  // The id of a quote whose placeholder author or source was removed still depends on them.
-  const contents = originalContent ? [stored, { ...originalContent, text: stored.text }] : [stored];
-  return contents.some((content) => deriveContentId(content) === getLastEditId(stored));
+/** Whether `quote` has the content that an import gave it. */
+function isUnedited(quote: Quote): boolean {
+  return isDerivedId(getLastEditId(quote)) && quote.editIds.includes(deriveContentId(quote));
 }
 
 /** Returns the attribution, star and tags that the file has and `stored` lacks. */

@@ -12,7 +12,7 @@ import { createInitialSummary, type ImportPlan } from "../importResults";
 import { createNoteReflections } from "../noteReflections";
 import { type ProgressListener, scaleProgress } from "../progress";
 import { createQuoteStages } from "../stages";
-import { deriveContentId } from "./contentId";
+import { deriveContentId, listEditIds } from "./contentId";
 import { findStartTime, getCreatedAt } from "./entryDates";
 import { addContentId, mergeEntry } from "./mergeEntry";
 import { QuoteMatcher } from "./QuoteMatcher";
@@ -116,7 +116,7 @@ function createQuote(id: string, entry: ExternalQuote, tagIds: string[], created
     createdAt,
     updatedAt: EPOCH_TIMESTAMP,
     revisitCount: 0,
-    editIds: [id],
+    editIds: listEditIds(entry, id),
   };
 }
 

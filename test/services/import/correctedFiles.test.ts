@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { SKIP_REASONS } from "@/services/import/entryReports";
 import { deriveContentId } from "@/services/import/externalMerge/contentId";
 import { createQuote } from "@/test/factories";
@@ -29,4 +30,35 @@ it.each([
   const { journal, records } = await createTestJournal({ quotes: [quote] });
   await importText(journal, fileText);
   expect(records.listLiveQuotes()).toMatchObject([{ text: "Reworded." }]);
+});
+
+it("recognizes an edited quote whose author an earlier import lacked", async () => {
+  const id = deriveContentId({ text: "Slow is smooth." });
+  const quote = createQuote({ id, text: "Reworded.", editIds: [id, randomUUID()] });
+  const { journal, records } = await createTestJournal({ quotes: [quote] });
+  await importText(journal, "Quote,Author\nSlow is smooth.,Anon");
+  expect(records.listLiveQuotes()).toMatchObject([{ text: "Reworded." }]);
+});
+
+describe("a Readwise highlight with Markdown", () => {
+  function createReadwiseText(highlight: string) {
+    return `Highlight,Book Title,Location Type,Location\n${highlight},Walden,page,7`;
+  }
+
+  it("follows each extension", async () => {
+    const { journal, records } = await createTestJournal();
+    for (const highlight of ["Be **bold**", "Be **bold** now", "Be **bold** now and then"]) {
+      await importText(journal, createReadwiseText(highlight));
+    }
+    expect(records.listLiveQuotes()).toMatchObject([{ text: "Be bold now and then" }]);
+  });
+
+  it("extends a quote that is stored with its Markdown", async () => {
+    const content = { text: "Be **bold**", author: undefined, source: "Walden" };
+    const id = deriveContentId(content);
+    const quote = createQuote({ ...content, id, editIds: [id], sourceLocation: "p. 7" });
+    const { journal, records } = await createTestJournal({ quotes: [quote] });
+    await importText(journal, createReadwiseText("Be **bold** now and then"));
+    expect(records.listLiveQuotes()).toMatchObject([{ text: "Be bold now and then" }]);
+  });
 });

@@ -4,6 +4,7 @@ import { attachNote } from "@/services/import/external/kindle/attachNote";
 import { HighlightIndex } from "@/services/import/external/kindle/HighlightIndex";
 import { type Clipping, parseClipping } from "@/services/import/external/kindle/parseClipping";
 import { readRecord, splitRecords } from "@/services/import/external/kindle/records";
+import { REPLACEMENT_CHARACTER } from "@/services/import/external/normalizeFileText";
 import { isSamePassage } from "@/services/import/external/passage";
 import { QuoteCollector } from "@/services/import/external/QuoteCollector";
 
@@ -14,7 +15,7 @@ function indexHighlight(highlight: Clipping, index: HighlightIndex): void {
     const isShortenedByKindle =
       highlight.isPastClippingLimit && highlight.text.length < earlier.text.length;
     if (isShortenedByKindle) highlight.replacement = earlier;
-    else earlier.replacement = highlight;
+    else if (!highlight.text.includes(REPLACEMENT_CHARACTER)) earlier.replacement = highlight;
   }
   index.addHighlight(highlight);
 }

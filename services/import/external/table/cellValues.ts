@@ -17,16 +17,16 @@ const FORMATTED_NUMBER_PATTERN = /^(\d+(?:[,. ]\d{3})*)(?:[.,]00?)?$/;
 const HASHTAG_START_PATTERN = /(?:^|[\s,;])#+/g;
 // The text between two separators, without the whitespace around it.
 const TAG_NAME_PATTERN = /[^\s,;](?:[^,;]*[^\s,;])?/g;
-// As data tools and spreadsheets write an empty value. Case matters: "Nan" is a name.
-const MISSING_VALUE_PATTERN = /^(?:#?[Nn]\/[Aa]|NaN|nan|NULL|null|-|#[A-Z/0]+[!?])$/;
-const MAX_MISSING_VALUE_LENGTH = "#VALUE!".length;
+// As data tools write an empty value, and spreadsheets an error.
+const MISSING_VALUE_PATTERN = /^(?:#?n\/a|nan|null|-|#\S+[!?])$/i;
 
 export function isTrueValue(value: string): boolean {
   return value !== "" && TRUE_VALUES.has(value.toLowerCase());
 }
 
 export function isMissingValue(value: string): boolean {
-  return value.length <= MAX_MISSING_VALUE_LENGTH && MISSING_VALUE_PATTERN.test(value);
+  const canMatch = value.length <= "null".length || value[0] === "#";
+  return canMatch && MISSING_VALUE_PATTERN.test(value);
 }
 
 export function parseAuthor(value: string): string {

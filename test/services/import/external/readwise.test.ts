@@ -98,6 +98,9 @@ describe("Markdown in a Readwise highlight", () => {
   it.each([
     ["**Live** *deliberately*, ***now***.", "Live deliberately, now."],
     ["First. __Then **this** part.__ Last.", "First. Then this part. Last."],
+    ["In 1990[3](https://example.com/#note-3)", "In 1990[3]"],
+    [`One${IMAGE} two`, "One two"],
+    [`One. [${IMAGE}](https://example.com)`, "One."],
     ["See [the **pond**](https://example.com/Pond_(water)).", "See the pond."],
     [`One.\n\n${IMAGE}\n\nTwo.\n\n${IMAGE}`, "One.\n\nTwo."],
   ])("is converted to text in %j", (markdown, text) => {
@@ -107,6 +110,9 @@ describe("Markdown in a Readwise highlight", () => {
   it.each([
     "A footnote.* Another.*",
     "2 * 3 * 4 is 2*3*4",
+    "(a+b)*(c+d)*(e+f)",
+    "长*宽*高",
+    'Use "*" or "*"',
     "Oh, d**n and d**n.",
     "Define __init__ with *args and **kwargs.",
     "Fill in ____ and ____.",

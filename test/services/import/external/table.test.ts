@@ -70,6 +70,8 @@ describe("delimited tables", () => {
     ["１２", "p. 12"],
     ["Act 3", "Act 3"],
     ["#N/A", undefined],
+    ["#VALEUR!", undefined],
+    ["Null", undefined],
   ])("reads the page %s as %s", (page, expectedLocation) => {
     expect(parseExternalFile(`quote;page\nOne.;${page}`).quotes[0].sourceLocation).toBe(
       expectedLocation,
