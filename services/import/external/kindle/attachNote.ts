@@ -9,8 +9,9 @@ import type { QuoteCollector } from "@/services/import/external/QuoteCollector";
 const SAVE_DURATION_MS = 2_000;
 
 /** Returns NaN for an unreadable date. */
-function getSaveTime({ dateText }: Clipping): number {
-  return Date.parse(parseDate(dateText) ?? "");
+function getSaveTime(clipping: Clipping): number {
+  clipping.saveTime ??= Date.parse(parseDate(clipping.dateText) ?? "");
+  return clipping.saveTime;
 }
 
 /** Prefers a highlight saved with `note`, then one that ends at it, then one saved before it. */

@@ -19,6 +19,8 @@ export interface Clipping extends Entry, Metadata {
   isPastClippingLimit: boolean;
   /** The later highlight that resized or repeated this one. */
   replacement?: Clipping;
+  /** `dateText` in Unix milliseconds. Filled on first use. */
+  saveTime?: number;
 }
 
 /** Trims whitespace, and the zero-width spaces with which some books pad their text. */
