@@ -50,6 +50,8 @@ export interface Entry extends Omit<ExternalQuote, "createdAt"> {
   number: number;
 }
 
+type FieldName = keyof typeof FIELD_LIMITS;
+
 interface CollectorOptions {
   /** Whether the file holds a `REPLACEMENT_CHARACTER`. Entries are checked only then. */
   hasGarbledText?: boolean;
@@ -85,8 +87,13 @@ export class QuoteCollector {
   readonly file: ExternalFile;
   private readonly options: CollectorOptions;
   private readonly quoteSet = new QuoteSet();
-  /** Also lets all quotes share one string for each author, source and tag. */
-  private readonly convertToLine = memoizeByText(collapseWhitespace);
+  /** The results of `fitField` that need no report. Most values recur. */
+  private readonly linesByValue: Record<FieldName, Map<string, string>> = {
+    author: new Map(),
+    source: new Map(),
+    location: new Map(),
+    tag: new Map(),
+  };
   private readonly getTagKey = memoizeByText(getTagKey);
 
   constructor(format: ExternalFormat, options: CollectorOptions = {}) {
@@ -137,7 +144,8 @@ export class QuoteCollector {
       createdAt: entry.dateText ? this.readDate(entry) : undefined,
       isFavorite: entry.isFavorite,
       tagNames: tagNames.length > 0 ? this.fitTagNames(entry) : tagNames,
-      reflectionBodies: notes.some(isLongNote) ? notes.flatMap(splitNote) : notes,
+      reflectionBodies:
+        notes.length > 0 && notes.some(isLongNote) ? notes.flatMap(splitNote) : notes,
     };
   }
 
@@ -155,10 +163,17 @@ export class QuoteCollector {
   }
 
   /** Returns `value` as one line within the field's limit, and reports a truncation. */
-  private fitField(entry: Entry, fieldName: keyof typeof FIELD_LIMITS, value: string): string {
-    const line = this.convertToLine(value);
+  private fitField(entry: Entry, fieldName: FieldName, value: string): string {
+    return this.linesByValue[fieldName].get(value) ?? this.fitNewValue(entry, fieldName, value);
+  }
+
+  private fitNewValue(entry: Entry, fieldName: FieldName, value: string): string {
+    const line = collapseWhitespace(value);
     const maxLength = FIELD_LIMITS[fieldName];
-    if (isWithinLength(line, maxLength)) return line;
+    if (isWithinLength(line, maxLength)) {
+      this.linesByValue[fieldName].set(value, line);
+      return line;
+    }
     this.reportOmission(
       entry,
       `Imported with its ${fieldName} shortened to ${maxLength} characters, from “${line}”.`,

@@ -5,6 +5,7 @@ import { getTagKey } from "@/services/journal/tagGroups";
 export function deduplicateNames(names: string[], getKey = getTagKey): string[] {
   if (names.length < 2) return names;
   const keys = names.map(getKey);
+  if (new Set(keys).size === keys.length) return names;
   return names.filter((_, index) => keys.indexOf(keys[index]) === index);
 }
 
@@ -21,12 +22,6 @@ function calculateFingerprint(text: string): number {
     (text.charCodeAt(length >> 1) << 5) ^
     text.charCodeAt(length - 2)
   );
-}
-
-function getOrInsert<Key, Value>(map: Map<Key, Value>, key: Key, value: Value): Value {
-  const existingValue = map.get(key);
-  if (existingValue === undefined) map.set(key, value);
-  return existingValue ?? value;
 }
 
 function mergeQuote(target: ExternalQuote, repeat: ExternalQuote): void {
@@ -48,20 +43,21 @@ export class QuoteSet {
 
   /** Returns false if `quote` is a repeat, which is merged into the earlier quote. */
   addQuote(quote: ExternalQuote): boolean {
-    const indexedQuote = this.indexQuote(quote);
-    if (indexedQuote === quote) this.quotes.push(quote);
-    else mergeQuote(indexedQuote, quote);
-    return indexedQuote === quote;
-  }
-
-  /** Returns the earlier quote that equals `quote`, or else `quote`. */
-  private indexQuote(quote: ExternalQuote): ExternalQuote {
     const fingerprint = calculateFingerprint(quote.text);
-    const firstQuote = getOrInsert(this.firstQuotesByFingerprint, fingerprint, quote);
-    if (firstQuote === quote) return quote;
-    const key = getQuoteKey(quote);
-    return key === getQuoteKey(firstQuote)
-      ? firstQuote
-      : getOrInsert(this.otherQuotesByKey, key, quote);
+    const firstQuote = this.firstQuotesByFingerprint.get(fingerprint);
+    if (firstQuote) {
+      const key = getQuoteKey(quote);
+      const earlierQuote =
+        key === getQuoteKey(firstQuote) ? firstQuote : this.otherQuotesByKey.get(key);
+      if (earlierQuote) {
+        mergeQuote(earlierQuote, quote);
+        return false;
+      }
+      this.otherQuotesByKey.set(key, quote);
+    } else {
+      this.firstQuotesByFingerprint.set(fingerprint, quote);
+    }
+    this.quotes.push(quote);
+    return true;
   }
 }

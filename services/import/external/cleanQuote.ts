@@ -16,10 +16,6 @@ const GENDER_SUFFIX = "(a)";
 // "Nan" and "Null" are names.
 const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]+$/;
 
-function isPlaceholder(name: string | undefined): boolean {
-  return name !== undefined && isMissingValue(name) && !CAPITALIZED_WORD_PATTERN.test(name);
-}
-
 function correctEReaderAuthor({
   author = "",
   source = "",
@@ -46,7 +42,11 @@ export function cleanQuote(quote: ExternalQuote, format: ExternalFormat): Extern
   } else if (format === "kindle" || format === "koreader") {
     changes = correctEReaderAuthor(quote);
   }
-  if (isPlaceholder(author)) changes = { ...changes, author: undefined };
-  if (isPlaceholder(source)) changes = { ...changes, source: undefined };
+  if (author && isMissingValue(author) && !CAPITALIZED_WORD_PATTERN.test(author)) {
+    changes = { ...changes, author: undefined };
+  }
+  if (source && isMissingValue(source) && !CAPITALIZED_WORD_PATTERN.test(source)) {
+    changes = { ...changes, source: undefined };
+  }
   return changes ? { ...quote, ...changes, originalContent: { text, author, source } } : quote;
 }

@@ -9,9 +9,10 @@ export function* forEachInBatches<Item>(
   [startProgress, endProgress]: [number, number],
   visitItem: (item: Item, index: number) => void,
 ): ParseTask<void> {
-  for (let index = 0; index < items.length; index++) {
+  const { length } = items;
+  for (let index = 0; index < length; index++) {
     if (index % BATCH_SIZE === 0) {
-      yield startProgress + ((endProgress - startProgress) * index) / items.length;
+      yield startProgress + ((endProgress - startProgress) * index) / length;
     }
     visitItem(items[index], index);
   }

@@ -30,12 +30,12 @@ export function isMissingValue(value: string): boolean {
 }
 
 export function parseAuthor(value: string): string {
-  return value.endsWith(",") ? value.slice(0, -1).trimEnd() : value;
+  return value[value.length - 1] === "," ? value.slice(0, -1).trimEnd() : value;
 }
 
 export function parseTagNames(value: string): string[] {
   if (value === "") return [];
-  const list = value.startsWith("#") ? value.replace(HASHTAG_START_PATTERN, ",") : value;
+  const list = value[0] === "#" ? value.replace(HASHTAG_START_PATTERN, ",") : value;
   if (!list.includes(",") && !list.includes(";")) return [list];
   return list.match(TAG_NAME_PATTERN) ?? [];
 }

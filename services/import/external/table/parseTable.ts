@@ -23,19 +23,6 @@ function isBlank(cells: string[]): boolean {
   return cells.every((cell) => cell.trim() === "");
 }
 
-/** Exports that were joined into one file repeat their header. */
-function isHeader(cells: string[], columnNames: string[]): boolean {
-  return cells[0] === columnNames[0] && cells.join() === columnNames.join();
-}
-
-function hasExtraCells(cells: string[], columnNames: string[]): boolean {
-  return cells.length > columnNames.length && !isBlank(cells.slice(columnNames.length));
-}
-
-function isTotalsRow({ author, source, text }: Entry): boolean {
-  return !author && !source && TOTALS_PATTERN.test(text);
-}
-
 function readEntry(cells: string[], number: number, read: FieldReaders): Entry {
   const page = read.page(cells);
   const note = read.note(cells);
@@ -58,6 +45,7 @@ export function* parseTable(
   options: ParseOptions,
 ): ParseTask {
   const { format, columnNames, rows, firstRowNumber } = table;
+  const columnCount = columnNames.length;
   const read = createFieldReaders(columnNames);
   const resolveDateOrder = createDateOrderResolver(() => rows.map(read.date), options.dateOrder);
   const collector = new QuoteCollector(format, { hasGarbledText, resolveDateOrder });
@@ -66,21 +54,22 @@ export function* parseTable(
   const isJson = format === "jsonList" || format === "koreader";
 
   yield* forEachInBatches(rows, [0.2, 1], (cells, index) => {
-    if (!isJson && isHeader(cells, columnNames)) return;
+    // Exports that were joined into one file repeat their header.
+    if (!isJson && cells[0] === columnNames[0] && cells.join() === columnNames.join()) return;
     const entry = readEntry(cells, firstRowNumber + index, read);
     if (format === "goodreads") entry.text = convertHtmlToText(entry.text);
     const kind = format === "readwise" ? applyReadwiseRules(entry, cells, read) : "quote";
 
-    if (hasExtraCells(cells, columnNames)) {
+    if (cells.length > columnCount && !isBlank(cells.slice(columnCount))) {
       collector.reportInvalid({ number: entry.number }, EXTRA_CELLS_REASON);
     } else if (kind === "discard") {
       collector.reportSkipped(entry, "Discarded in Readwise.");
     } else if (kind === "heading") {
       headings.addHeading(entry);
-    } else if (!isJson && isTotalsRow(entry)) {
+    } else if (!isJson && !entry.author && !entry.source && TOTALS_PATTERN.test(entry.text)) {
       collector.reportSkipped(entry, "A row of totals.");
     } else if (entry.text !== "") {
-      headings.flushHeadings(entry);
+      if (format === "readwise") headings.flushHeadings(entry);
       collector.addEntry(entry);
     } else if (isJson || !isBlank(cells)) {
       collector.reportInvalid(entry, "Has no quote text.");
