@@ -1,4 +1,4 @@
-// Short enough that a tap seems to be answered at once.
+// Keeps input latency below the threshold of perception.
 const TIME_SLICE_MS = 40;
 
 /** Resolves in a later macrotask, so that input and rendering proceed during long work. */

@@ -1,9 +1,9 @@
+import { CUSTOM_VERSION, hasCustomVersion, VERSION_INDEX } from "@/services/journal/uuidVersion";
+
 // `sourceUpdatedAt` cannot tell a favorite from a text edit, and misses a reflection that is pulled
 // late with an earlier `updatedAt`. The id of a generated interpretation therefore holds a hash of
 // its source: it is a version 8 (custom layout) UUID whose first 8 digits are that hash.
 const HASH_LENGTH = 8;
-const VERSION_INDEX = 14;
-const CUSTOM_VERSION = "8";
 
 /** `randomId` is a new UUID, which supplies the remaining digits. */
 export function createInterpretationId(sourceHash: number, randomId: string): string {
@@ -17,7 +17,7 @@ export function createInterpretationId(sourceHash: number, randomId: string): st
 
 /** Returns undefined for a UUID of another version, as in a file that another app wrote. */
 export function parseSourceHash(id: string): number | undefined {
-  return id[VERSION_INDEX] === CUSTOM_VERSION ? parseInt(id.slice(0, HASH_LENGTH), 16) : undefined;
+  return hasCustomVersion(id) ? parseInt(id.slice(0, HASH_LENGTH), 16) : undefined;
 }
 
 /** Returns the id for a restored copy of an interpretation. It keeps the source hash of `id`. */

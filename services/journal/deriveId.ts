@@ -18,8 +18,3 @@ export function deriveId(...parts: string[]): string {
   idBytes[8] = (idBytes[8] & 0x3f) | 0x80;
   return stringify(idBytes);
 }
-
-/** Tests the version digit of `id`. The id of an edit by the user is random, and so version 4. */
-export function isDerivedId(id: string): boolean {
-  return id[14] === "8";
-}

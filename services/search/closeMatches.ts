@@ -25,7 +25,7 @@ const fuzzyMatcher = new uFuzzy({
 
 /**
  * One typo leaves the letters either before or after the middle one of `word` intact. Testing that
- * first spares most texts the matcher's pattern, which is slow on Hermes.
+ * first skips the matcher's pattern for most texts, as it is slow on Hermes.
  */
 function createPrefilter(word: string): (searchText: string) => boolean {
   const middleIndex = Math.floor(word.length / 2);

@@ -88,8 +88,10 @@ export function findCalendarDay(
   match = MONTH_NAME_SECOND_PATTERN.exec(text);
   if (match) return createMatch(match, match[3], match[2], match[1]);
   match = YEAR_LAST_PATTERN.exec(text);
-  if (!match || (isAmbiguous(match) && !resolveOrder)) return undefined;
-  const order = isAmbiguous(match) ? resolveOrder?.(text) : inferOrder(match);
+  if (!match) return undefined;
+  const needsOrder = isAmbiguous(match);
+  if (needsOrder && !resolveOrder) return undefined;
+  const order = needsOrder ? resolveOrder?.(text) : inferOrder(match);
   return order === "dayFirst"
     ? createMatch(match, match[3], match[2], match[1])
     : createMatch(match, match[3], match[1], match[2]);

@@ -16,6 +16,10 @@ const GENDER_SUFFIX = "(a)";
 // "Nan" and "Null" are names.
 const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]+$/;
 
+function isPlaceholder(name: string): boolean {
+  return isMissingValue(name) && !CAPITALIZED_WORD_PATTERN.test(name);
+}
+
 function correctEReaderAuthor({
   author = "",
   source = "",
@@ -36,16 +40,15 @@ export function cleanQuote(quote: ExternalQuote, format: ExternalFormat): Extern
   let changes: Partial<QuoteContent> | undefined;
 
   if (format === "readwise") {
-    // A highlight that is only an image stays as it is, because it has no other text.
-    const plainText = convertMarkdownToText(text) || text;
+    const plainText = convertMarkdownToText(text);
     if (plainText !== text) changes = { text: plainText };
   } else if (format === "kindle" || format === "koreader") {
     changes = correctEReaderAuthor(quote);
   }
-  if (author && isMissingValue(author) && !CAPITALIZED_WORD_PATTERN.test(author)) {
+  if (author && isPlaceholder(author)) {
     changes = { ...changes, author: undefined };
   }
-  if (source && isMissingValue(source) && !CAPITALIZED_WORD_PATTERN.test(source)) {
+  if (source && isPlaceholder(source)) {
     changes = { ...changes, source: undefined };
   }
   return changes ? { ...quote, ...changes, originalContent: { text, author, source } } : quote;

@@ -51,7 +51,7 @@ export class QuoteMatcher {
 
     const text = this.format === "readwise" ? convertMarkdownToText(quote.text) : quote.text;
     const candidate = {
-      ...createPassage(text || quote.text, quote.sourceLocation),
+      ...createPassage(text, quote.sourceLocation),
       quote,
       isMatched: false,
     };

@@ -1,6 +1,6 @@
 import { getLastEditId } from "@/services/journal/conflictReflection";
-import { isDerivedId } from "@/services/journal/deriveId";
 import { applyChanges } from "@/services/journal/recordVersions";
+import { hasCustomVersion } from "@/services/journal/uuidVersion";
 import { getContentKey } from "@/services/text/contentKey";
 import type { Quote } from "@/types/records";
 import type { ExternalQuote } from "../external/externalFile";
@@ -45,9 +45,9 @@ function getResizeChanges(stored: Quote, entry: ResolvedEntry): Partial<Quote> {
   return { text, sourceLocation, createdAt, editIds };
 }
 
-/** Whether `quote` has the content that an import gave it. */
+/** Whether `quote` has the content that an import gave it. A user's edit has a random id. */
 function isUnedited(quote: Quote): boolean {
-  return isDerivedId(getLastEditId(quote)) && quote.editIds.includes(deriveContentId(quote));
+  return hasCustomVersion(getLastEditId(quote)) && quote.editIds.includes(deriveContentId(quote));
 }
 
 /** Returns the attribution, star and tags that the file has and `stored` lacks. */

@@ -6,7 +6,7 @@ import { hasSameBoundary } from "@/services/import/external/passage";
 import type { QuoteCollector } from "@/services/import/external/QuoteCollector";
 
 // A note on a new selection is saved first, and its highlight within this time.
-const SAVE_DURATION_MS = 2_000;
+const MAX_SAVE_DELAY_MS = 2_000;
 
 /** Returns NaN for an unreadable date. */
 function getSaveTime(clipping: Clipping): number {
@@ -20,11 +20,11 @@ function scoreHighlight(highlight: Clipping, note: Clipping): number {
   const delayMs = getSaveTime(highlight) - noteTime;
   // Old devices record only the minute, which does not identify a highlight.
   const hasSeconds = noteTime % millisecondsInMinute !== 0;
-  const isSavedByThen = delayMs <= SAVE_DURATION_MS;
+  const isWithinMaxDelay = delayMs <= MAX_SAVE_DELAY_MS;
   const isSavedWithNote =
-    hasSeconds && delayMs >= 0 && isSavedByThen && hasSameBoundary(highlight, note, "end");
+    hasSeconds && delayMs >= 0 && isWithinMaxDelay && hasSameBoundary(highlight, note, "end");
   const endsAtNote = highlight.range?.end === note.range?.end;
-  return (isSavedWithNote ? 4 : 0) + (endsAtNote ? 2 : 0) + (isSavedByThen ? 1 : 0);
+  return (isSavedWithNote ? 4 : 0) + (endsAtNote ? 2 : 0) + (isWithinMaxDelay ? 1 : 0);
 }
 
 /** Returns the latest version of the best highlight. The nearest record wins a tie. */
